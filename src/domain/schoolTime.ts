@@ -1,0 +1,65 @@
+import { addDays, differenceInCalendarDays, format, parseISO, startOfISOWeek } from 'date-fns';
+import { formatInTimeZone, fromZonedTime } from 'date-fns-tz';
+
+import type { DateRange, DateString, DateTimeString, TimeString, Timestamp } from './model';
+
+const SCHOOL_TIME_ZONE = 'Europe/Warsaw';
+
+export function toSchoolDateTime(timestamp: Timestamp): DateTimeString {
+  return formatInTimeZone(timestamp, SCHOOL_TIME_ZONE, 'yyyy-MM-dd HH:mm:ss');
+}
+
+export function toSchoolDate(timestamp: Timestamp): DateString {
+  return getDatePart(toSchoolDateTime(timestamp));
+}
+
+export function toSchoolTime(timestamp: Timestamp): TimeString {
+  return getTimePart(toSchoolDateTime(timestamp));
+}
+
+export function toTimestamp(date: DateString, time: TimeString): Timestamp {
+  return fromZonedTime(`${date}T${time}`, SCHOOL_TIME_ZONE).getTime();
+}
+
+export function getToday(): DateString {
+  return toSchoolDate(Date.now());
+}
+
+export function getDatePart(dateTime: DateTimeString): DateString {
+  return dateTime.slice(0, 10);
+}
+
+export function getTimePart(dateTime: DateTimeString): TimeString {
+  return dateTime.slice(11, 16);
+}
+
+/** Returns midnight of `date` in the phone's zone, for calendar arithmetic and formatting only. */
+export function toCalendarDate(date: DateString): Date {
+  return parseISO(date);
+}
+
+export function fromCalendarDate(calendarDate: Date): DateString {
+  return format(calendarDate, 'yyyy-MM-dd');
+}
+
+export function addDaysToDate(date: DateString, dayCount: number): DateString {
+  return fromCalendarDate(addDays(toCalendarDate(date), dayCount));
+}
+
+/** Negative when `endDate` precedes `startDate`. */
+export function countDaysBetween(startDate: DateString, endDate: DateString): number {
+  return differenceInCalendarDays(toCalendarDate(endDate), toCalendarDate(startDate));
+}
+
+/** Returns the Monday of the week that contains `date`. */
+export function getWeekStart(date: DateString): DateString {
+  return fromCalendarDate(startOfISOWeek(toCalendarDate(date)));
+}
+
+export function getWeekRange(weekStart: DateString): DateRange {
+  return { startDate: weekStart, endDate: addDaysToDate(weekStart, 6) };
+}
+
+export function isDateInRange(date: DateString, range: DateRange): boolean {
+  return date >= range.startDate && date <= range.endDate;
+}

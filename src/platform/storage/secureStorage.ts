@@ -1,0 +1,6 @@
+/** Encrypted storage. Keys match `/^[\w.-]+$/`, and a value is at most 2,048 bytes. */
+export interface SecureStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
