@@ -1,0 +1,15 @@
+export function createListenerSet<Value>() {
+  const listeners = new Set<(value: Value) => void>();
+
+  return {
+    subscribe(listener: (value: Value) => void): () => void {
+      listeners.add(listener);
+      return () => {
+        listeners.delete(listener);
+      };
+    },
+    emitValue(value: Value): void {
+      listeners.forEach((listener) => listener(value));
+    },
+  };
+}
