@@ -21,6 +21,8 @@ export interface DemoStudentDescription extends PersonName {
   classSymbol: string;
   /** `points` adds point grades; `empty` has a timetable and no records of the student's own. */
   content: 'standard' | 'points' | 'descriptive' | 'messagesOnly' | 'empty';
+  /** Matematyka then has exactly the grades 5 (weight 2) and 3 (weight 1). */
+  hasFixedMathGrades?: boolean;
 }
 
 /** An office, such as "Sekretariat", has an empty `firstName`. */
