@@ -1,0 +1,4 @@
+import type { notifications as english } from '../en/notifications';
+import type { PolishTranslation } from '../polishTranslation';
+
+export const notifications: PolishTranslation<typeof english> = {};
