@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+export interface ScreenProps {
+  header?: ReactNode;
+  /** Pinned below the content and above the keyboard. */
+  footer?: ReactNode;
+  floatingAction?: ReactNode;
+  /** The edges to keep clear of system bars. A tab screen omits `bottom`: the tab bar covers it. */
+  edges?: readonly ('top' | 'bottom')[];
+  children: ReactNode;
+}
+
+export function Screen({
+  header,
+  footer,
+  floatingAction,
+  edges = ['top', 'bottom'],
+  children,
+}: ScreenProps) {
+  const insets = useSafeAreaInsets();
+  const paddingTop = edges.includes('top') ? insets.top : 0;
+  const paddingBottom = edges.includes('bottom') ? insets.bottom : 0;
+
+  // Edge-to-edge Android does not resize the window for the keyboard, so both platforms pad.
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-paddingBottom}
+      style={{ flex: 1 }}
+    >
+      <View
+        className="flex-1 bg-background"
+        style={{ paddingTop, paddingBottom, paddingLeft: insets.left, paddingRight: insets.right }}
+      >
+        {header}
+        <View className="flex-1">
+          {children}
+          {floatingAction ? (
+            <View className="absolute bottom-4 right-4">{floatingAction}</View>
+          ) : null}
+        </View>
+        {footer ? <View className="gap-2 px-4 py-3">{footer}</View> : null}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}

@@ -1,0 +1,23 @@
+import { clsx } from 'clsx';
+import type { PropsWithChildren } from 'react';
+import { View } from 'react-native';
+
+import { Divider } from './Divider';
+
+type RowGroupItemProps = PropsWithChildren<{ isFirst: boolean; isLast: boolean }>;
+
+/** One row's part of a `RowGroup`, for virtualised lists. */
+export function RowGroupItem({ isFirst, isLast, children }: RowGroupItemProps) {
+  return (
+    <View
+      className={clsx(
+        'overflow-hidden bg-surface',
+        isFirst && 'rounded-t-card',
+        isLast && 'rounded-b-card',
+      )}
+    >
+      {children}
+      {!isLast && <Divider />}
+    </View>
+  );
+}
