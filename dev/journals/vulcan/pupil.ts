@@ -12,7 +12,8 @@ function describePupil(name: PupilName, definition: PupilDefinition): DemoStuden
   const { school } = definition;
   const parent = Object.values(ACCOUNTS).find(({ pupilNames }) => pupilNames.includes(name));
   return {
-    id: definition.id,
+    // This id seeds the pupil's records, so it differs between tenants.
+    id: school.unitId * 10_000 + definition.id,
     firstName: definition.firstName,
     lastName: definition.surname,
     parent: { firstName: parent?.firstName ?? '', lastName: definition.surname },
@@ -21,6 +22,7 @@ function describePupil(name: PupilName, definition: PupilDefinition): DemoStuden
     classLevel: definition.level,
     classSymbol: definition.classLetter,
     content: name === 'filip' ? 'points' : 'standard',
+    hasFixedMathGrades: name === 'lena',
   };
 }
 

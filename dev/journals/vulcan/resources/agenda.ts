@@ -5,6 +5,8 @@ import { toAttachment } from '../storage';
 import { toAuditFields, toDateFields, toEntryDateTime } from './dateFields';
 import { toEmployee, toSubject } from './sharedObjects';
 
+const MEETING_TITLE = 'Zebranie z rodzicami';
+
 const EXAM_TYPES = {
   test: { Type: 'Sprawdzian', TypeId: 1 },
   quiz: { Type: 'Kartkówka', TypeId: 2 },
@@ -57,18 +59,21 @@ export function listHomework(pupilRequest: PupilRequest) {
   }));
 }
 
-/** The protocol has no general class event, so the demo's events without a subject go here. */
+/** The demo data lists a parents' meeting among the class events, which have no subject. */
 export function listMeetings(pupilRequest: PupilRequest) {
   const { state, year } = pupilRequest;
   const startDate = readDateParameter(pupilRequest, 'from');
-  const events = year.tests.filter(({ subject, date }) => subject === null && date >= startDate);
+  const events = year.tests.filter(
+    ({ subject, topic, date }) =>
+      subject === null && topic.startsWith(MEETING_TITLE) && date >= startDate,
+  );
   return selectPage(pupilRequest, events, ({ addedDate }) => toEntryDateTime(addedDate)).map(
     (event) => ({
       Id: event.id,
       ...toDateFields(state.switches, 'DateAt', 'When', `${event.date} 17:30:00`),
       Where: 'Aula',
-      Why: event.topic,
-      Agenda: '',
+      Why: MEETING_TITLE,
+      Agenda: 'Wyniki w nauce i sprawy bieżące klasy.',
       AdditionalInfo: null,
       Online: '',
       ...toAuditFields(state.switches, event.addedDate),
