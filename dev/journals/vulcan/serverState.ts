@@ -1,5 +1,4 @@
 import { randomBytes, type KeyObject } from 'node:crypto';
-
 import { mapValues } from 'es-toolkit';
 
 import type { DemoMessage } from '../demo/demoSchool';

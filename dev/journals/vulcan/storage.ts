@@ -1,5 +1,4 @@
 import type { URL } from 'node:url';
-
 import { escape } from 'es-toolkit';
 
 import type { HttpRequest, HttpResponse } from '../../../src/platform/network/sendRequest';

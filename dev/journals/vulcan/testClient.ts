@@ -1,5 +1,4 @@
 import { createHash, createSign, generateKeyPairSync, randomUUID } from 'node:crypto';
-
 import { once } from 'es-toolkit';
 
 import type { HttpRequest } from '../../../src/platform/network/sendRequest';

@@ -1,5 +1,4 @@
 import type { URLSearchParams } from 'node:url';
-
 import { sortBy } from 'es-toolkit';
 
 import type { DateRange } from '../../../../src/domain/model';

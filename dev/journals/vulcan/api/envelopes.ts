@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-
 import { attempt } from 'es-toolkit';
 import { z } from 'zod';
 

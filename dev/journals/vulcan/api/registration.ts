@@ -1,5 +1,4 @@
 import { createPublicKey, X509Certificate, type KeyObject } from 'node:crypto';
-
 import { attempt, uniqBy } from 'es-toolkit';
 import { z } from 'zod';
 

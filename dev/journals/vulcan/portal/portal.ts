@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { URLSearchParams, type URL } from 'node:url';
-
 import { Cookie } from 'tough-cookie';
 
 import type { HttpRequest, HttpResponse } from '../../../../src/platform/network/sendRequest';

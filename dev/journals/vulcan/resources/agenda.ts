@@ -17,8 +17,11 @@ function selectPageInRange<Item extends { id: number; date: string; addedDate: s
   pupilRequest: PupilRequest,
   records: Item[],
 ): Item[] {
-  const range = readDateRange(pupilRequest);
-  const recordsInRange = records.filter(({ date }) => isDateInRange(date, range));
+  // Servers that send date objects list all exams and homework when no range is given.
+  const isRangeOptional = pupilRequest.state.switches.dateShape === 'object';
+  const range =
+    isRangeOptional && !pupilRequest.query.has('dateFrom') ? null : readDateRange(pupilRequest);
+  const recordsInRange = records.filter(({ date }) => !range || isDateInRange(date, range));
   return selectPage(pupilRequest, recordsInRange, ({ addedDate }) => toEntryDateTime(addedDate));
 }
 

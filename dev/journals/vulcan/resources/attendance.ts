@@ -69,6 +69,8 @@ export function listCompletedLessons(pupilRequest: PupilRequest) {
       TeacherMod: toEmployee(entry.subject.teacher),
       Clazz: clazz,
       Distribution: null,
+      PublicResources: null,
+      RemoteResources: null,
     };
   });
 }
