@@ -1,0 +1,41 @@
+import { z } from 'zod';
+
+import { EVENT_TYPES } from '../model';
+
+export const MAX_TOPIC_LENGTH = 200;
+export const MAX_NOTES_LENGTH = 2000;
+
+/** The `message` of each issue of `eventFormSchema`; screens translate it. */
+export type EventFormErrorCode = 'topicRequired' | 'topicTooLong' | 'notesTooLong' | 'dateInvalid';
+
+function withCode(code: EventFormErrorCode): { error: string } {
+  return { error: code };
+}
+
+/** Lengths are in UTF-16 code units, as in a text field; zod's `max` counts code points. */
+export const eventFormSchema = z.object({
+  type: z.enum(EVENT_TYPES),
+  date: z.iso.date(withCode('dateInvalid')),
+  slot: z.int().nonnegative().nullable(),
+  subject: z
+    .string()
+    .trim()
+    .nullable()
+    .transform((subject) => subject || null),
+  topic: z
+    .string()
+    .trim()
+    .min(1, withCode('topicRequired'))
+    .refine((topic) => topic.length <= MAX_TOPIC_LENGTH, withCode('topicTooLong')),
+  notes: z
+    .string()
+    .trim()
+    .refine((notes) => notes.length <= MAX_NOTES_LENGTH, withCode('notesTooLong'))
+    .transform((notes) => notes || null),
+  isShared: z.boolean(),
+});
+
+export type EventFormInput = z.input<typeof eventFormSchema>;
+
+/** An `EventContent` with the sharing toggle. */
+export type EventFormOutput = z.output<typeof eventFormSchema>;
