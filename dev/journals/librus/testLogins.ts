@@ -1,6 +1,8 @@
 import type { TestLogin } from '../fakeJournal';
 
-const PASSWORD = 'Kajet123';
+export const PASSWORD = 'Kajet123';
+/** The password of a student's logins after `revokeAccess`. */
+export const CHANGED_PASSWORD = 'Kajet456';
 
 function createSynergiaLogin(login: string, description: string) {
   return { description, loginMethodId: 'librusSynergia', values: { login, password: PASSWORD } };
