@@ -12,7 +12,10 @@ export interface FileStorage {
   /** Creates the parent directories and replaces an existing file. A failure leaves no partial file. */
   writeFile(path: string, bytes: Uint8Array): Promise<void>;
   checkFileExists(path: string): Promise<boolean>;
-  /** Opens the file in the system viewer, or in the share sheet when no viewer accepts `mimeType`. */
+  /**
+   * Opens the file in the system viewer, or in the share sheet when no viewer accepts `mimeType`.
+   * It may settle only after the user returns to the app.
+   */
   openFile(path: string, mimeType: string): Promise<void>;
   /** Offers the file in the share sheet without storing it in the documents directory. */
   shareTextFile(file: TextFile): Promise<void>;

@@ -1,0 +1,15 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import type { KeyValueStorage } from './keyValueStorage';
+
+// AsyncStorage rejects an empty list in `multiSet` and `multiRemove`.
+export const deviceKeyValueStorage: KeyValueStorage = {
+  getAllKeys: () => AsyncStorage.getAllKeys(),
+  multiGet: async (keys) => (keys.length > 0 ? AsyncStorage.multiGet(keys) : []),
+  async multiSet(entries) {
+    if (entries.length > 0) await AsyncStorage.multiSet(entries);
+  },
+  async multiRemove(keys) {
+    if (keys.length > 0) await AsyncStorage.multiRemove(keys);
+  },
+};

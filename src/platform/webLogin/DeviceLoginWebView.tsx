@@ -1,0 +1,33 @@
+import { useEffect } from 'react';
+import { Networking, Platform } from 'react-native';
+import { WebView } from 'react-native-webview';
+
+import type { LoginWebViewProps } from './loginWebView';
+
+function clearAndroidCookies() {
+  // On Android `incognito` clears cookies only when the view starts. The networking module uses
+  // the same cookie store.
+  if (Platform.OS === 'android') Networking.clearCookies(() => undefined);
+}
+
+export function DeviceLoginWebView(props: LoginWebViewProps) {
+  const { startUrl, injectedScript, onMessage, onPageLoad, onLoadError } = props;
+  useEffect(() => clearAndroidCookies, []);
+
+  return (
+    <WebView
+      incognito
+      startInLoadingState
+      source={{ uri: startUrl }}
+      injectedJavaScript={injectedScript}
+      onMessage={({ nativeEvent }) => onMessage(nativeEvent.data, nativeEvent.url)}
+      // A URL outside the whitelist would be handed to another app, so every URL is checked here.
+      originWhitelist={['*']}
+      onShouldStartLoadWithRequest={({ url }) => /^(https|about):/.test(url)}
+      onLoad={({ nativeEvent }) => onPageLoad(nativeEvent.url)}
+      onError={onLoadError}
+      onRenderProcessGone={onLoadError}
+      onContentProcessDidTerminate={onLoadError}
+    />
+  );
+}
