@@ -1,0 +1,106 @@
+import { delay } from 'es-toolkit';
+import type { Browser, Page, Request, ViewportSize } from 'playwright-core';
+
+import type { Language } from '../../src/domain/model';
+import type { FakeDevice } from '../../test/fakes/fakeDevice';
+import { LINK_PARAMETER } from '../device/browserLinks';
+import { bridgeDevice, getLocalStorageEntries } from './deviceBridge';
+
+const LOCALES = { pl: 'pl-PL', en: 'en-GB' };
+const ACTION_TIMEOUT_MS = 20_000;
+/** A development server builds the bundle at the first request. */
+const LOAD_TIMEOUT_MS = 240_000;
+const IDLE_DURATION_MS = 400;
+/** A request that a fault stalls never ends, and its loading state is worth a screenshot. */
+const IDLE_TIMEOUT_MS = 6_000;
+
+export interface AppPageOptions {
+  appUrl: string;
+  /** The page starts from the stored state of this device, and uses its journals and cloud. */
+  device: FakeDevice;
+  language: Language;
+  viewport: ViewportSize;
+  link?: string;
+}
+
+export interface AppPage {
+  page: Page;
+  /** Uncaught exceptions and console errors. */
+  errors: string[];
+  waitUntilIdle(): Promise<void>;
+}
+
+function collectErrors(page: Page): string[] {
+  const errors: string[] = [];
+  page.on('pageerror', (error) => errors.push(`Page error: ${error.message}`));
+  page.on('console', (message) => {
+    if (message.type() !== 'error') return;
+    errors.push(`Console error: ${message.text()} (${message.location().url})`);
+  });
+  return errors;
+}
+
+function trackRequests(page: Page): () => Promise<void> {
+  const pendingRequests = new Set<Request>();
+  let startedRequestCount = 0;
+  page.on('request', (request) => {
+    pendingRequests.add(request);
+    startedRequestCount += 1;
+  });
+  page.on('requestfinished', (request) => pendingRequests.delete(request));
+  page.on('requestfailed', (request) => pendingRequests.delete(request));
+
+  return async function waitUntilIdle() {
+    for (let elapsedMs = 0; elapsedMs < IDLE_TIMEOUT_MS; elapsedMs += IDLE_DURATION_MS) {
+      const previousCount = pendingRequests.size === 0 ? startedRequestCount : null;
+      await delay(IDLE_DURATION_MS);
+      // The round trip also waits for a render that blocks the page.
+      await page.evaluate('document.fonts.ready');
+      if (previousCount === startedRequestCount) return;
+    }
+  };
+}
+
+/** Leaves room for a status bar and a home indicator; a 320-point phone has only the former. */
+async function emulateSafeArea(page: Page, { width }: ViewportSize): Promise<void> {
+  const session = await page.context().newCDPSession(page);
+  const insets = width > 320 ? { top: 47, bottom: 34 } : { top: 20, bottom: 0 };
+  await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+}
+
+/** Opens the dev entry in a new context, at this process's time. The caller closes the context. */
+export async function openAppPage(browser: Browser, options: AppPageOptions): Promise<AppPage> {
+  const { appUrl, device, language, viewport, link } = options;
+  const url = new URL(appUrl);
+  if (link) url.searchParams.set(LINK_PARAMETER, link);
+
+  const context = await browser.newContext({
+    viewport,
+    deviceScaleFactor: 2,
+    locale: LOCALES[language],
+    timezoneId: 'Europe/Warsaw',
+    reducedMotion: 'reduce',
+    storageState: {
+      cookies: [],
+      origins: [{ origin: url.origin, localStorage: getLocalStorageEntries(device) }],
+    },
+  });
+  context.setDefaultTimeout(ACTION_TIMEOUT_MS);
+  await context.clock.install({ time: Date.now() });
+  // An unanswered socket keeps a development server from reloading the page.
+  await context.routeWebSocket(/./, () => undefined);
+  await bridgeDevice(context, device);
+
+  const page = await context.newPage();
+  const appPage = { page, errors: collectErrors(page), waitUntilIdle: trackRequests(page) };
+  await emulateSafeArea(page, viewport);
+  await page.goto(url.href, { timeout: LOAD_TIMEOUT_MS });
+  return appPage;
+}
+
+/** Resolves once the app has hidden its splash screen and its launch sync has ended. */
+export async function waitUntilAppIsReady({ page, errors, waitUntilIdle }: AppPage): Promise<void> {
+  if (errors.length > 0) throw new Error(errors.join('\n'));
+  await page.locator('body[data-app-ready]').waitFor({ state: 'attached' });
+  await waitUntilIdle();
+}
