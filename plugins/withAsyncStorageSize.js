@@ -1,0 +1,13 @@
+const { AndroidConfig, withGradleProperties } = require('expo/config-plugins');
+
+/** Android limits AsyncStorage to 6 MB by default, which a few school years of data exceed. */
+module.exports = function withAsyncStorageSize(config, { sizeInMegabytes }) {
+  return withGradleProperties(config, (gradleConfig) => {
+    gradleConfig.modResults = AndroidConfig.BuildProperties.updateAndroidBuildProperty(
+      gradleConfig.modResults,
+      'AsyncStorage_db_size_in_MB',
+      String(sizeInMegabytes),
+    );
+    return gradleConfig;
+  });
+};
