@@ -1,0 +1,130 @@
+import { z } from 'zod';
+
+import { fetchValue, type DataApi } from '../api/dataApi';
+import {
+  dateSchema,
+  flagSchema,
+  idSchema,
+  numberSchema,
+  optionalTextSchema,
+  personNameSchema,
+  personNameShape,
+  refSchema,
+  timeSchema,
+} from '../api/fields';
+import { getIfOffered } from '../api/responses';
+import { createUnsupportedError } from '../auth/loginErrors';
+
+const PARENT_GROUP_IDS = [5, 6];
+const STUDENT_GROUP_ID = 8;
+
+export const meSchema = z.object({
+  Me: z.object({
+    Account: z.object({ UserId: idSchema, GroupId: numberSchema, ...personNameShape }),
+    User: personNameSchema.nullish(),
+    Class: refSchema.nullish(),
+  }),
+});
+
+const userSchema = z.object({
+  User: z.object({
+    ...personNameShape,
+    ClassRegisterNumber: numberSchema.nullish().catch(null),
+    Class: refSchema.nullish(),
+    IsEmployee: flagSchema,
+  }),
+});
+
+const schoolSchema = z.object({ School: z.object({ Id: idSchema, Name: optionalTextSchema }) });
+
+export const classSchema = z.object({
+  Class: z.object({
+    Id: idSchema,
+    Number: numberSchema.nullish(),
+    Symbol: optionalTextSchema,
+    BeginSchoolYear: dateSchema,
+    EndFirstSemester: dateSchema,
+    EndSchoolYear: dateSchema,
+    Unit: refSchema.nullish(),
+    ClassTutor: refSchema.nullish(),
+  }),
+});
+
+export const unitsSchema = z.object({
+  Units: z.array(
+    z.object({
+      Id: idSchema,
+      GradesSettings: z
+        .object({ PointGradesEnabled: flagSchema, DescriptiveGradesEnabled: flagSchema })
+        .nullish(),
+      LessonsRange: z.array(z.object({ From: timeSchema.nullable().catch(null) })).catch([]),
+    }),
+  ),
+});
+
+const gradingSystemSchema = z.object({ plusValue: numberSchema, minusValue: numberSchema });
+
+const tokenSchoolSchema = z.object({ SchoolId: idSchema });
+
+export type Identity = Awaited<ReturnType<typeof fetchIdentity>>;
+
+async function fetchUser(dataApi: DataApi, userId: string) {
+  const path = `Users/${encodeURIComponent(userId)}`;
+  return (await getIfOffered(fetchValue(dataApi, path, userSchema, 'Users')))?.User ?? null;
+}
+
+async function fetchSchool(dataApi: DataApi) {
+  const response = await getIfOffered(fetchValue(dataApi, 'Schools', schoolSchema));
+  if (response) return response.School;
+  const { SchoolId } = await fetchValue(dataApi, 'Auth/TokenInfo', tokenSchoolSchema);
+  return { Id: SchoolId, Name: null };
+}
+
+/** A preschool login is refused both attendance and grades; a school can disable just one. */
+async function checkMessagesOnly(dataApi: DataApi): Promise<boolean> {
+  const isRefused = async (path: string) =>
+    (await getIfOffered(dataApi.requestJson(path)).catch(() => undefined)) === null;
+  return (await isRefused('Attendances/Types')) && isRefused('Grades/Categories');
+}
+
+async function assertFamilyAccount(dataApi: DataApi, groupId: number, userId: string) {
+  if (groupId === STUDENT_GROUP_ID || PARENT_GROUP_IDS.includes(groupId)) return;
+  const user = await fetchUser(dataApi, userId);
+  if (!user?.Class || user.IsEmployee) throw createUnsupportedError('staffAccount');
+}
+
+/** Loads what describes the student. A part is null when it is refused, or optional and failed. */
+export async function fetchIdentity(dataApi: DataApi) {
+  const { Me: me } = await fetchValue(dataApi, 'Me', meSchema);
+  const { GroupId: groupId, UserId: userId } = me.Account;
+  await assertFamilyAccount(dataApi, groupId, userId);
+
+  const classRequest = me.Class ? getIfOffered(fetchValue(dataApi, 'Classes', classSchema)) : null;
+  const fetchFormTutor = async () => {
+    const tutorId = (await classRequest)?.Class.ClassTutor;
+    return tutorId ? fetchUser(dataApi, tutorId) : null;
+  };
+  const [classResponse, school, user, units, gradingSystem, isMessagesOnly, formTutor] =
+    await Promise.all([
+      classRequest,
+      fetchSchool(dataApi),
+      fetchUser(dataApi, userId).catch(() => null),
+      fetchValue(dataApi, 'Units', unitsSchema).catch(() => null),
+      fetchValue(dataApi, 'GradingSystem', gradingSystemSchema).catch(() => null),
+      checkMessagesOnly(dataApi),
+      fetchFormTutor().catch(() => null),
+    ]);
+
+  const schoolClass = classResponse?.Class ?? null;
+  return {
+    me,
+    isParent: PARENT_GROUP_IDS.includes(groupId),
+    user,
+    school,
+    schoolClass,
+    unit: units?.Units.find(({ Id }) => Id === schoolClass?.Unit) ?? null,
+    gradingSystem,
+    isMessagesOnly,
+    formTutor,
+  };
+}
