@@ -6,6 +6,16 @@ const typescriptEslint = require('typescript-eslint');
 
 /** For each directory of `src/`, the others that it may import. */
 const ALLOWED_IMPORTS = {
+  startup: [
+    'routes',
+    'components',
+    'services',
+    'store',
+    'platform',
+    'theme',
+    'translations',
+    'domain',
+  ],
   routes: ['screens', 'components', 'services', 'store', 'theme', 'translations', 'domain'],
   screens: ['components', 'services', 'store', 'theme', 'translations', 'domain'],
   widget: ['services', 'store', 'platform', 'theme', 'translations', 'domain'],

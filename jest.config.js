@@ -54,6 +54,7 @@ function createPhoneProject(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/{src,test}/**/*.test.tsx'],
     setupFiles: ['<rootDir>/test/support/setupPhone.js'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/setupRendering.js'],
     transform: { '\\.mjs$': 'babel-jest' },
     moduleNameMapper: { '\\.css$': '<rootDir>/test/support/emptyModule.js' },
   };

@@ -1,5 +1,5 @@
 import type { GradeModifiers, TermNumber } from './grade';
-import type { Resource } from './resource';
+import type { JournalErrorKind, Resource } from './resource';
 import type { DateRange, Timestamp } from './time';
 
 export type AccountStatus = 'active' | 'needsRelogin' | 'error';
@@ -66,4 +66,6 @@ export interface Profile extends Student {
   /** The end of the last sync that stored data. */
   lastSyncAt: Timestamp | null;
   consecutiveFailureCount: number;
+  /** Why the last sync stored nothing; null after a sync that stored data. */
+  lastFailureKind: JournalErrorKind | null;
 }

@@ -1,6 +1,6 @@
 import type { EventType } from './event';
 import type { GradeKind } from './grade';
-import type { LessonState } from './lesson';
+import type { LessonPosition, LessonState } from './lesson';
 import type { Note } from './school';
 import type { DateString, Timestamp } from './time';
 
@@ -22,6 +22,7 @@ export type ChangeSummary =
       subject: string;
       teacher: string | null;
       room: string | null;
+      movedTo: LessonPosition | null;
     }
   | {
       kind: 'absence';

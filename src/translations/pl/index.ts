@@ -9,6 +9,7 @@ import { messages } from './messages';
 import { notifications } from './notifications';
 import { school } from './school';
 import { settings } from './settings';
+import { sync } from './sync';
 import { timetable } from './timetable';
 
 export const pl = {
@@ -23,5 +24,6 @@ export const pl = {
   notifications,
   school,
   settings,
+  sync,
   timetable,
 };

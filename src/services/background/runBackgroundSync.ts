@@ -1,0 +1,9 @@
+import { openServices } from '../createServices';
+import type { HeadlessDevice } from '../serviceContext';
+
+/** Syncs every profile without React. It rejects, writing nothing, when stored state is unreadable. */
+export async function runBackgroundSync(device: HeadlessDevice): Promise<void> {
+  const { refresh, persistence } = await openServices(device);
+  await refresh.refreshAllProfiles();
+  await persistence.saveAll();
+}
