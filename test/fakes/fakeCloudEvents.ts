@@ -3,10 +3,7 @@ import { orderBy } from 'es-toolkit';
 import type { SharedEvent } from '../../src/domain/model';
 import type { EventPublication } from '../../src/platform/cloud/cloudBackend';
 import { CloudError } from '../../src/platform/cloud/cloudError';
-import {
-  authoredFieldsSchema,
-  MAX_CLASS_EVENT_COUNT,
-} from '../../src/platform/cloud/eventDocument';
+import { parseAuthoredFields, MAX_CLASS_EVENT_COUNT } from '../../src/platform/cloud/eventDocument';
 
 /** The shared events of the fake cloud server, with the ownership rule of `firestore.rules`. */
 export function createFakeCloudEvents() {
@@ -30,10 +27,10 @@ export function createFakeCloudEvents() {
       return orderBy(events, ['date'], ['desc']).slice(0, MAX_CLASS_EVENT_COUNT);
     },
 
-    publishEvent(authorUid: string, { id, classKey, ...fields }: EventPublication): void {
-      const { data } = authoredFieldsSchema.safeParse(fields);
-      if (!data) throw new CloudError('permissionDenied', `Event ${id} has an invalid field`);
-      const event = { ...data, id, classKey, authorUid, updatedAt: Date.now() };
+    publishEvent(authorUid: string, publication: EventPublication): void {
+      const { id, classKey } = publication;
+      const fields = parseAuthoredFields(publication);
+      const event = { ...fields, id, classKey, authorUid, updatedAt: Date.now() };
       writeEvent(authorUid, classKey, id, event);
     },
 
