@@ -42,12 +42,12 @@ const DESCRIPTIONS = [
   'Opanowuje nowy materiał, czasem potrzebuje jeszcze podpowiedzi nauczyciela.',
 ];
 
-/** Proposals appear 25 days before the end of a term, and awarded grades 7 days before. */
+/** Proposals appear nearly a month before the end of a term, and awarded grades a week before. */
 function listSummaryDates(calendar: DemoCalendar, today: string) {
   const { firstTermEndDate, endDate } = calendar;
   const summaries = [
-    { kind: 'proposedTerm', category: 'Przewidywana śródroczna', end: firstTermEndDate, days: 25 },
-    { kind: 'term', category: 'Śródroczna', end: firstTermEndDate, days: 7 },
+    { kind: 'proposedTerm', category: 'Przewidywana śródroczna', end: firstTermEndDate, days: 26 },
+    { kind: 'term', category: 'Śródroczna', end: firstTermEndDate, days: 9 },
     { kind: 'proposedFinal', category: 'Przewidywana roczna', end: endDate, days: 25 },
     { kind: 'final', category: 'Roczna', end: endDate, days: 7 },
   ] as const;

@@ -8,7 +8,7 @@ import {
   toCalendarDate,
   toSchoolDateTime,
 } from '../../../src/domain/schoolTime';
-import { getWeekday, listSchoolDays } from './demoCalendar';
+import { listSchoolDays } from './demoCalendar';
 import { createFile } from './demoFiles';
 import type { DemoClass, DemoMessage } from './demoSchool';
 import { repeatItems, type GenerationContext } from './generationContext';
@@ -31,13 +31,13 @@ interface PlannedMessage {
   isUnread?: boolean;
 }
 
-function formatDeadline(sentDate: string): string {
-  const weekday = getWeekday(sentDate);
-  const date = addDaysToDate(sentDate, weekday <= 5 ? 7 : 15 - weekday);
-  return format(toCalendarDate(date), 'd MMMM', { locale: pl });
+function formatDeadline(sentDate: string, schoolDays: string[]): string {
+  const earliestDate = addDaysToDate(sentDate, 7);
+  const deadline = schoolDays.find((date) => date >= earliestDate) ?? earliestDate;
+  return format(toCalendarDate(deadline), 'd MMMM', { locale: pl });
 }
 
-function planMessages(schoolClass: DemoClass, context: GenerationContext): PlannedMessage[] {
+function planMessages(schoolDays: string[], context: GenerationContext): PlannedMessage[] {
   const { description, now, today, scale, random } = context;
   const pickDateTime = (date: string) => {
     const [hour, minute] = [random.getInteger(7, 19), random.getInteger(0, 59)];
@@ -56,7 +56,7 @@ function planMessages(schoolClass: DemoClass, context: GenerationContext): Plann
   const isYoungChild = ['descriptive', 'messagesOnly'].includes(description.content);
   const templates = [...GENERAL_MESSAGES, ...(isYoungChild ? [] : SUBJECT_MESSAGES)];
   const lastDate = addDaysToDate(today, -RECENT_DAY_COUNT);
-  const dates = listSchoolDays(schoolClass).filter((date) => date <= lastDate);
+  const dates = schoolDays.filter((date) => date <= lastDate);
   const olderMessages = repeatItems(dates, scale * 2)
     .filter(() => random.rollChance(isYoungChild ? 0.15 : 0.82))
     .map((date) => ({
@@ -69,6 +69,7 @@ function planMessages(schoolClass: DemoClass, context: GenerationContext): Plann
 
 export function createMessages(schoolClass: DemoClass, context: GenerationContext): DemoMessage[] {
   const { description, random, createId } = context;
+  const schoolDays = listSchoolDays(schoolClass);
   const subjects = schoolClass.subjects.filter(findSyllabus);
 
   function createMessage({ template, sentAt, isUnread }: PlannedMessage): DemoMessage {
@@ -82,7 +83,7 @@ export function createMessages(schoolClass: DemoClass, context: GenerationContex
     const values: Record<string, string | undefined> = {
       student: description.firstName,
       teacher: getTeacherName(teacher),
-      date: formatDeadline(getDatePart(sentAt)),
+      date: formatDeadline(getDatePart(sentAt), schoolDays),
       subject: subject?.name,
       topic: topics && random.pickItem(topics),
     };
@@ -103,7 +104,7 @@ export function createMessages(schoolClass: DemoClass, context: GenerationContex
   }
 
   // Ids grow with time, as on the real servers.
-  return orderBy(planMessages(schoolClass, context), ['sentAt'], ['asc'])
+  return orderBy(planMessages(schoolDays, context), ['sentAt'], ['asc'])
     .map(createMessage)
     .reverse();
 }
