@@ -1,5 +1,5 @@
 import type { DemoSubject } from './demoSchool';
-import { STAFF } from './staff';
+import type { STAFF } from './staff';
 
 type CatalogEntry = [name: string, teacher: keyof typeof STAFF, room: string];
 
