@@ -89,12 +89,14 @@ export function createMessagePageTask(
   folder: MessageFolder,
   pageNumber: number,
 ): SyncTask {
-  return {
+  const task: ResourceTask<MessageFolder> = {
     resource: folder,
     scopeKey: `${folder}:page${pageNumber}`,
     refresh: 'routine',
     load: () => loadMessagePage(messagesApi, context, folder, pageNumber),
   };
+  // Both folders have one record type, which the compiler cannot derive from the union.
+  return task as SyncTask;
 }
 
 export function createWeekTasks(context: TaskContext, weekStart: DateString): SyncTask[] {

@@ -135,7 +135,7 @@ export async function loadMessagePage(
   context: StudentContext,
   folder: MessageFolder,
   pageNumber: number,
-): Promise<RecordBatch<'inbox'>> {
+): Promise<RecordBatch<MessageFolder>> {
   const isFirstPage = pageNumber === 1;
   const list = await (isFirstPage
     ? fetchNewestPages(messagesApi, context, folder)
@@ -152,7 +152,7 @@ export async function loadMessagePage(
 
   const ownName = context.student.accountHolderName ?? '';
   return {
-    ...createBatch<'inbox', MessageRow>(
+    ...createBatch<MessageFolder, MessageRow>(
       list,
       (row, id) => mapMessage(row, id, folder, ownName),
       isOnPage,
