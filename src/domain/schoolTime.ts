@@ -1,12 +1,27 @@
 import { addDays, differenceInCalendarDays, format, parseISO, startOfISOWeek } from 'date-fns';
-import { formatInTimeZone, fromZonedTime } from 'date-fns-tz';
+import { fromZonedTime } from 'date-fns-tz';
 
 import type { DateRange, DateString, DateTimeString, TimeString, Timestamp } from './model';
 
 const SCHOOL_TIME_ZONE = 'Europe/Warsaw';
 
+// date-fns-tz formats through a local `Date`, which is an hour off in the phone zone's own DST gap.
+const SCHOOL_CLOCK_FORMAT = new Intl.DateTimeFormat('en-US', {
+  timeZone: SCHOOL_TIME_ZONE,
+  hour12: false,
+  year: 'numeric',
+  month: '2-digit',
+  day: '2-digit',
+  hour: '2-digit',
+  minute: '2-digit',
+  second: '2-digit',
+});
+
 export function toSchoolDateTime(timestamp: Timestamp): DateTimeString {
-  return formatInTimeZone(timestamp, SCHOOL_TIME_ZONE, 'yyyy-MM-dd HH:mm:ss');
+  const [month, day, year, hour, minute, second] =
+    SCHOOL_CLOCK_FORMAT.format(timestamp).match(/\d+/g) ?? [];
+  // With `hour12: false`, some engines number the first hour of a day 24.
+  return `${year}-${month}-${day} ${hour === '24' ? '00' : hour}:${minute}:${second}`;
 }
 
 export function toSchoolDate(timestamp: Timestamp): DateString {
