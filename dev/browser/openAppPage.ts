@@ -3,6 +3,7 @@ import type { Browser, Page, Request, ViewportSize } from 'playwright-core';
 
 import type { Language } from '../../src/domain/model';
 import type { FakeDevice } from '../../test/fakes/fakeDevice';
+import { JOURNAL_SERVER_URL } from '../addresses';
 import { LINK_PARAMETER } from '../device/browserLinks';
 import { bridgeDevice, getLocalStorageEntries } from './deviceBridge';
 
@@ -10,9 +11,9 @@ const LOCALES = { pl: 'pl-PL', en: 'en-GB' };
 const ACTION_TIMEOUT_MS = 20_000;
 /** A development server builds the bundle at the first request. */
 const LOAD_TIMEOUT_MS = 240_000;
+const MAX_ERROR_LENGTH = 800;
 const IDLE_DURATION_MS = 400;
-/** A request that a fault stalls never ends, and its loading state is worth a screenshot. */
-const IDLE_TIMEOUT_MS = 6_000;
+const IDLE_TIMEOUT_MS = 20_000;
 
 export interface AppPageOptions {
   appUrl: string;
@@ -37,6 +38,12 @@ function collectErrors(page: Page): string[] {
     if (message.type() !== 'error') return;
     errors.push(`Console error: ${message.text()} (${message.location().url})`);
   });
+  page.on('response', async (response) => {
+    // Metro describes a bundling error in the body of the response.
+    if (response.status() !== 500) return;
+    const body = await response.text().catch(String);
+    errors.push(`Server error: ${body.slice(0, MAX_ERROR_LENGTH)}`);
+  });
   return errors;
 }
 
@@ -44,7 +51,8 @@ function trackRequests(page: Page): () => Promise<void> {
   const pendingRequests = new Set<Request>();
   let startedRequestCount = 0;
   page.on('request', (request) => {
-    pendingRequests.add(request);
+    // Only a fault keeps an exchange pending, and the loading state that it causes counts as idle.
+    if (request.url() !== JOURNAL_SERVER_URL) pendingRequests.add(request);
     startedRequestCount += 1;
   });
   page.on('requestfinished', (request) => pendingRequests.delete(request));

@@ -20,8 +20,12 @@ export function BrowserLoginWebView(props: LoginWebViewProps) {
   const [client] = useState(createPageClient);
   const [page, setPage] = useState({ url: '', html: '', loadCount: 0 });
 
+  function sendRequest(request: ClientRequest) {
+    return client.requestText({ ...request, shouldFollowRedirect: () => true });
+  }
+
   function loadPage(request: ClientRequest) {
-    client.requestText({ ...request, shouldFollowRedirect: () => true }).then(({ url, body }) => {
+    sendRequest(request).then(({ url, body }) => {
       setPage(({ loadCount }) => ({ url, html: body, loadCount: loadCount + 1 }));
     }, props.onLoadError);
   }
@@ -30,7 +34,8 @@ export function BrowserLoginWebView(props: LoginWebViewProps) {
     const document = currentTarget.contentDocument;
     if (!document) return;
 
-    const framePage = { document, url: page.url, loadPage };
+    const fetchText = async (url: string) => (await sendRequest({ url })).body;
+    const framePage = { document, url: page.url, loadPage, fetchText };
     interceptNavigation(framePage);
     props.onPageLoad(page.url);
     runPageScript(framePage, props.injectedScript, (message) => props.onMessage(message, page.url));
@@ -38,6 +43,8 @@ export function BrowserLoginWebView(props: LoginWebViewProps) {
 
   const loadStartPage = useEffectEvent((url: string) => loadPage({ url }));
   useEffect(() => loadStartPage(props.startUrl), [props.startUrl]);
+  // The frame shares the tab's session storage, which an incognito web view would discard.
+  useEffect(() => () => sessionStorage.clear(), []);
 
   if (page.loadCount === 0) return null;
   return (

@@ -14,11 +14,11 @@ function createMethod<Result>(methodName: keyof CloudBackend) {
 
 /** Forwards every call to the fake cloud in Node. A subscription refreshes after this page's writes. */
 export function createBridgedCloud(browserPageUrl: string): CloudBackend {
-  const writeListeners = createListenerSet<void>();
+  const writeListeners = createListenerSet<null>();
 
   function createWriteMethod(methodName: keyof CloudBackend) {
     return (...parameters: unknown[]) =>
-      createMethod(methodName)(...parameters).then(() => writeListeners.emitValue());
+      createMethod(methodName)(...parameters).then(() => writeListeners.emitValue(null));
   }
 
   const cloud: CloudBackend = {

@@ -5,6 +5,7 @@ export interface FramePage {
   document: Document;
   url: string;
   loadPage: (request: ClientRequest) => void;
+  fetchText: (url: string) => Promise<string>;
 }
 
 function createFormRequest(form: HTMLFormElement, pageUrl: string): ClientRequest {
@@ -30,16 +31,24 @@ export function interceptNavigation({ document, url, loadPage }: FramePage): voi
   });
 }
 
-/** Runs `script` with the `window` and `location` that it would see in a web view. */
+/** Runs `script` with the globals that it would see in a web view. */
 export function runPageScript(
-  { document, url, loadPage }: FramePage,
+  { document, url, loadPage, fetchText }: FramePage,
   script: string,
   postMessage: (message: string) => void,
 ): void {
-  const navigateTo = (target: string) => loadPage({ url: new URL(target, url).href });
+  const resolveUrl = (target: string) => new URL(target, url).href;
+  const navigateTo = (target: string) => loadPage({ url: resolveUrl(target) });
   const location = Object.assign(new URL(url), { assign: navigateTo, replace: navigateTo });
-  Object.defineProperty(location, 'href', { get: () => url, set: navigateTo });
 
-  const window = { document, location, ReactNativeWebView: { postMessage } };
-  new Function('window', 'document', 'location', script)(window, document, location);
+  const globals = {
+    window: { ReactNativeWebView: { postMessage } },
+    document,
+    location,
+    fetch: async (target: string) => new Response(await fetchText(resolveUrl(target))),
+    // The frame's timers end with its page.
+    setTimeout: (callback: () => void, delayMs: number) =>
+      document.defaultView?.setTimeout(callback, delayMs),
+  };
+  new Function(...Object.keys(globals), script)(...Object.values(globals));
 }

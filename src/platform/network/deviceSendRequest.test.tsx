@@ -9,7 +9,7 @@ const mockServer = { requests: [], headers: [], chunks: [], isBodyStalled: false
 // Only the native module is replaced, so Expo's own handling of the options runs.
 jest.mock('expo/fetch', () => jest.requireActual('expo/src/winter/fetch/fetch'));
 jest.mock('expo/src/winter/fetch/ExpoFetchModule', () => {
-  const { EventEmitter } = require('node:events');
+  const { EventEmitter } = jest.requireActual('node:events');
 
   class NativeResponse extends EventEmitter {
     get _rawHeaders() {
