@@ -32,12 +32,12 @@ export function DropdownList<Value extends OptionValue>({
     key: index,
     value: (
       <View style={{ width: rowWidth }}>
-        {index > 0 && <Divider />}
         <OptionRow
           option={option}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
         />
+        {index < options.length - 1 && <Divider />}
       </View>
     ),
   }));

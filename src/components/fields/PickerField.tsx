@@ -43,7 +43,7 @@ export function PickerField({
         aria-expanded={isExpanded}
         onPress={openPicker}
         className={clsx(
-          'flex-row items-center gap-2 rounded-field bg-surface px-3.5 py-[7px] active:opacity-70',
+          'grow flex-row items-center gap-2 rounded-field bg-surface px-3.5 py-[7px] active:opacity-70',
           getFieldBorderClass(isExpanded ?? false, Boolean(error)),
         )}
       >

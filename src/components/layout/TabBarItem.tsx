@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
@@ -36,7 +37,7 @@ export function TabBarItem({ icon, label, isSelected, badgeCount = 0, onPress }:
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={label}
       onPress={onPress}
-      className="flex-1 items-center justify-center gap-1 active:opacity-60"
+      className="shrink grow items-center justify-center gap-1 active:opacity-60"
       style={{ height: TAB_BAR_HEIGHT }}
     >
       <View className="h-[30px] w-14 items-center justify-center">
@@ -57,7 +58,7 @@ export function TabBarItem({ icon, label, isSelected, badgeCount = 0, onPress }:
         numberOfLines={1}
         adjustsFontSizeToFit
         maxFontSizeMultiplier={1.2}
-        className={isSelected ? 'font-bold text-accent' : 'font-semibold'}
+        className={clsx('font-semibold', isSelected && 'text-accent')}
       >
         {label}
       </Text>

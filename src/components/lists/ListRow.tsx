@@ -67,7 +67,7 @@ export function ListRow({
         {children}
         {trailing && isLargeText ? <View className="mt-1 items-start">{trailing}</View> : null}
       </View>
-      {trailing && !isLargeText ? <View className="max-w-[45%] items-end">{trailing}</View> : null}
+      {trailing && !isLargeText ? <View className="max-w-[50%] items-end">{trailing}</View> : null}
       {indicator}
       {hasChevron && (
         <View className="-mx-1">
