@@ -1,0 +1,20 @@
+import { getGradeTint, getNameTint } from './tints';
+
+describe('getGradeTint', () => {
+  it.each([
+    [0.75, 'red'],
+    [3.5, 'amber'],
+    [4.5, 'sky'],
+    [4.75, 'green'],
+    [6.5, 'purple'],
+    [null, 'gray'],
+  ])('shows %s in %s', (numeric, expectedTint) => {
+    expect(getGradeTint(numeric)).toBe(expectedTint);
+  });
+});
+
+describe('getNameTint', () => {
+  it('ignores letter case and surrounding spaces', () => {
+    expect(getNameTint(' ANNA NOWAK ')).toBe(getNameTint('Anna Nowak'));
+  });
+});
