@@ -1,0 +1,110 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Avatar, Divider, DropdownList, Icon, ListRow, Overlay } from '../../components';
+import { ProfileStatusTag } from '../../components/accounts/ProfileStatusTag';
+import { describeStudent } from '../../components/accounts/studentDescription';
+import { useProfileId } from '../../components/app/ProfileScope';
+import { useServices } from '../../services/ServicesContext';
+import { selectProfiles } from '../../store/accounts/accountSelectors';
+import { useAppSelector } from '../../store/hooks';
+import type { IconName } from '../../theme/icons';
+import { FLOATING_SHADOW, SCREEN_MARGIN } from '../../theme/shape';
+
+/** The distance from the top safe area to the lower edge of the header's buttons. */
+const TOP_OFFSET = 58;
+
+function ActionRow({ icon, ...rowProps }: { icon: IconName; title: string; onPress: () => void }) {
+  return (
+    <>
+      <Divider />
+      <ListRow
+        leading={
+          <View className="h-10 w-10 items-center justify-center rounded-full bg-background">
+            <Icon name={icon} size={22} />
+          </View>
+        }
+        {...rowProps}
+      />
+    </>
+  );
+}
+
+function SwitcherRows({ onClose }: { onClose: () => void }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { accounts, device } = useServices();
+  const { height } = useWindowDimensions();
+  const activeProfileId = useProfileId();
+  const profiles = useAppSelector(selectProfiles);
+  const options = profiles.map((profile) => ({
+    value: profile.id,
+    label: profile.studentName,
+    detail: describeStudent(profile, profiles, t),
+    leading: <Avatar name={profile.studentName} variant="solid" />,
+    trailing: <ProfileStatusTag profile={profile} />,
+  }));
+
+  function selectProfile(profileId: string) {
+    onClose();
+    if (profileId === activeProfileId) return;
+    device.haptics.playLightImpact();
+    void accounts.activateProfile(profileId);
+  }
+
+  function openScreen(screenName: 'Family' | 'AddAccount') {
+    onClose();
+    navigation.navigate(screenName);
+  }
+
+  return (
+    <ScrollView bounces={false}>
+      {/* The margin cancels the list's fixed padding. */}
+      <View className="-my-2.5">
+        <DropdownList
+          label={t('accounts.header.switchProfile')}
+          options={options}
+          value={activeProfileId}
+          onChange={selectProfile}
+          maxHeight={height}
+        />
+      </View>
+      {profiles.length > 1 && (
+        <ActionRow
+          icon="groups"
+          title={t('accounts.header.familyView')}
+          onPress={() => openScreen('Family')}
+        />
+      )}
+      <ActionRow
+        icon="add"
+        title={t('accounts.header.addProfile')}
+        onPress={() => openScreen('AddAccount')}
+      />
+    </ScrollView>
+  );
+}
+
+interface ProfileSwitcherProps {
+  isVisible: boolean;
+  onClose: () => void;
+}
+
+export function ProfileSwitcher({ isVisible, onClose }: ProfileSwitcherProps) {
+  const insets = useSafeAreaInsets();
+  const margins = {
+    marginTop: insets.top + TOP_OFFSET,
+    marginBottom: insets.bottom + SCREEN_MARGIN,
+  };
+  return (
+    <Overlay placement="top" isVisible={isVisible} onClose={onClose}>
+      <View className="mx-3 shrink rounded-card bg-surface" style={[margins, FLOATING_SHADOW]}>
+        <View className="shrink overflow-hidden rounded-card">
+          <SwitcherRows onClose={onClose} />
+        </View>
+      </View>
+    </Overlay>
+  );
+}
