@@ -15,14 +15,6 @@ function assertPupilsReadable([unreadableRecord]: UnreadableRecord[]): void {
   throw new JournalError('malformedResponse', `Invalid response field ${fieldPath}`, { fieldPath });
 }
 
-/** Only the timetable reveals the class key, which stays valid until the class or year changes. */
-function carryOverClassKey(student: Student, storedStudent: Student): Student {
-  const isSameClass =
-    student.schoolYear.startYear === storedStudent.schoolYear.startYear &&
-    student.className === storedStudent.className;
-  return { ...student, classKey: isSameClass ? storedStudent.classKey : null };
-}
-
 /** The students of one account. Concurrent calls share one pupil-list request per tenant. */
 export function createStudentDirectory(
   apiClient: ApiClient,
@@ -56,7 +48,7 @@ export function createStudentDirectory(
     const student = students.find(
       ({ studentKey, isEnrolled }) => isEnrolled && studentKey === storedStudent.studentKey,
     );
-    if (student) return carryOverClassKey(student, storedStudent);
+    if (student) return student;
 
     // An unreadable row may be this student's, so it must not end the enrolment.
     assertPupilsReadable(unreadableRecords);

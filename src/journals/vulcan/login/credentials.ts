@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { Secrets } from '../../journalAdapter';
+import { JournalError } from '../../journalError';
 import { LOGIN_METHOD_IDS } from '../api/clientIdentity';
 import { optionalTextSchema } from '../schemas/fields';
 
@@ -26,6 +27,8 @@ export function toSecrets({ tenantUrls, accountHolderName, ...values }: Credenti
   };
 }
 
-export function parseCredentials(secrets: Secrets): Credentials | null {
-  return credentialsSchema.safeParse(secrets).data ?? null;
+export function parseCredentials(secrets: Secrets): Credentials {
+  const result = credentialsSchema.safeParse(secrets);
+  if (!result.success) throw new JournalError('invalidLogin', 'The stored device key is missing');
+  return result.data;
 }

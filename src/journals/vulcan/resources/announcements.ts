@@ -1,13 +1,13 @@
 import { z } from 'zod';
 
 import type { Announcement } from '../../../domain/model';
+import { parseRichText } from '../../../domain/richText';
 import type { ResourceTask } from '../../syncTask';
 import type { PupilClient } from '../api/pupilClient';
 import { dateSchema, withLegacyNames } from '../schemas/dates';
 import { employeeNameSchema } from '../schemas/fields';
 import { attachmentListSchema, toAttachments } from './attachments';
 import { createBatch, parseListById } from './batch';
-import { parseContent } from './content';
 import { getYearRange } from './dateRanges';
 
 const ID_PREFIX = 'announcement:';
@@ -33,7 +33,7 @@ export function toAnnouncement(row: z.infer<typeof announcementSchema>): Announc
   return {
     id,
     title: row.Title,
-    content: parseContent(row.Content ?? ''),
+    content: parseRichText(row.Content ?? ''),
     author: row.Sender,
     date: row.From,
     endDate: row.To ?? null,

@@ -1,6 +1,8 @@
+import { isSunday } from 'date-fns';
 import { z } from 'zod';
 
-import type { LuckyNumber } from '../../../domain/model';
+import type { DateString, LuckyNumber } from '../../../domain/model';
+import { addDaysToDate, toCalendarDate } from '../../../domain/schoolTime';
 import { JournalError } from '../../journalError';
 import { parseValue } from '../../parseResponse';
 import type { ResourceTask } from '../../syncTask';
@@ -23,28 +25,37 @@ function isNumberMissing(error: unknown): boolean {
   );
 }
 
+async function fetchLuckyNumber(client: PupilClient, day: DateString): Promise<LuckyNumber | null> {
+  const payload = await client
+    .fetchPayload({
+      path: 'mobile/school/lucky',
+      query: { constituentId: client.reference.constituentId, day },
+    })
+    .catch((error: unknown) => {
+      if (isNumberMissing(error)) return null;
+      throw error;
+    });
+  const row = parseValue(luckyNumberSchema, payload, 'LuckyNumber');
+  return row && { id: row.Day, date: row.Day, number: row.Number };
+}
+
 export function createLuckyNumberTask(client: PupilClient): ResourceTask<'luckyNumbers'> {
-  const { context, reference } = client;
+  const { today } = client.context;
   return {
     resource: 'luckyNumbers',
     scopeKey: 'luckyNumbers',
     refresh: 'routine',
     async load() {
-      const payload = await client
-        .fetchPayload({
-          path: 'mobile/school/lucky',
-          query: { constituentId: reference.constituentId, day: context.today },
-        })
-        .catch((error: unknown) => {
-          if (isNumberMissing(error)) return null;
-          throw error;
-        });
-      const row = parseValue(luckyNumberSchema, payload, 'LuckyNumber');
-      const records: LuckyNumber[] = row
-        ? [{ id: row.Day, date: row.Day, number: row.Number }]
-        : [];
+      let luckyNumber = await fetchLuckyNumber(client, today);
+      if (!luckyNumber && isSunday(toCalendarDate(today))) {
+        luckyNumber = await fetchLuckyNumber(client, addDaysToDate(today, 1));
+      }
       // A response about one day says nothing about the stored numbers of other days.
-      return { records, unreadableRecords: [], isInScope: () => false };
+      return {
+        records: luckyNumber ? [luckyNumber] : [],
+        unreadableRecords: [],
+        isInScope: () => false,
+      };
     },
   };
 }

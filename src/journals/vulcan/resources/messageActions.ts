@@ -4,11 +4,11 @@ import type {
   MessageBody,
   OutgoingMessage,
 } from '../../../domain/model';
+import { escapeHtml } from '../../../domain/richText';
 import { addDaysToDate, getDatePart } from '../../../domain/schoolTime';
 import { DeliveryUnknownError, JournalError } from '../../journalError';
 import { PRIORITIES } from '../api/apiClient';
 import type { PupilClient } from '../api/pupilClient';
-import { formatContent } from './content';
 import { fetchMessageRows, toMessage } from './messages';
 import { getMessageBox } from './recipients';
 
@@ -70,7 +70,7 @@ export async function sendMessage(client: PupilClient, message: OutgoingMessage)
       payload: {
         BoxKey: box.key,
         Subject: message.subject,
-        Content: formatContent(message.text),
+        Content: `<p>${escapeHtml(message.text).replace(/\r?\n/g, '<br>')}</p>`,
         Sender: { GlobalKey: box.key, Name: box.name },
         Receiver: message.recipients.map(({ id, remoteRef }) => ({
           GlobalKey: id,

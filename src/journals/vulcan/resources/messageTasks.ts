@@ -1,6 +1,6 @@
-import type { DateString, DateTimeString, MessageFolder } from '../../../domain/model';
+import type { DateString, DateTimeString, Message, MessageFolder } from '../../../domain/model';
 import { addDaysToDate } from '../../../domain/schoolTime';
-import type { RecordBatch, ResourceTask, SyncTask } from '../../syncTask';
+import type { SyncTask } from '../../syncTask';
 import { PRIORITIES } from '../api/apiClient';
 import type { PupilClient } from '../api/pupilClient';
 import { isSchoolYearOver } from './dateRanges';
@@ -21,7 +21,7 @@ async function loadMessages(
   folder: MessageFolder,
   { startDate, nextDate }: MessageRange,
   priority?: number,
-): Promise<RecordBatch<MessageFolder>> {
+) {
   const { context, reference } = client;
   const isCovered = (sentAt: DateTimeString) =>
     sentAt >= startDate && (nextDate === null || sentAt < nextDate);
@@ -39,7 +39,7 @@ async function loadMessages(
     records: messages.map(({ message }) => message),
     messageBodies: messages.map(({ body }) => body),
     unreadableRecords: list.unreadableRecords,
-    isInScope: ({ sentAt }) =>
+    isInScope: ({ sentAt }: Message) =>
       canDelete && isCovered(sentAt) && sentAt >= context.student.schoolYear.startDate,
   };
 }
@@ -72,7 +72,7 @@ export function createMessagePageTask(
 /** Loads the months before page 1, and notices the messages that were deleted there. */
 export function createMessageWindowTask(client: PupilClient, folder: MessageFolder): SyncTask {
   const { today } = client.context;
-  const task: ResourceTask<MessageFolder> = {
+  return {
     resource: folder,
     scopeKey: `${folder}:earlier`,
     refresh: 'daily',
@@ -83,5 +83,4 @@ export function createMessageWindowTask(client: PupilClient, folder: MessageFold
         nextDate: addDaysToDate(today, -RECENT_DAY_COUNT),
       }),
   };
-  return task;
 }

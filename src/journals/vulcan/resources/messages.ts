@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { DateString, Message, MessageBody, MessageFolder } from '../../../domain/model';
-import { createPreview } from '../../../domain/richText';
+import { createPreview, parseRichText } from '../../../domain/richText';
 import { FIRST_LAST_ID, PAGE_SIZE } from '../api/paging';
 import type { PupilClient } from '../api/pupilClient';
 import { dateTimeSchema, withLegacyNames } from '../schemas/dates';
@@ -9,7 +9,6 @@ import { createListSchema, optionalTextSchema } from '../schemas/fields';
 import { attachmentListSchema, toAttachments } from './attachments';
 import { parseList, type ParsedList } from './batch';
 import { parseBoxName } from './boxName';
-import { parseContent } from './content';
 import { getMessageBox, toRecipient } from './recipients';
 
 const FOLDER_PATHS: Record<MessageFolder, string> = {
@@ -48,7 +47,7 @@ export function toMessage(
   formTutorKeys: string[],
 ): { message: Message; body: MessageBody } {
   const id = createMessageId(folder, row.Id);
-  const content = parseContent(row.Content ?? '');
+  const content = parseRichText(row.Content ?? '');
   const recipientNames = row.Receiver.map(({ Name }) => parseBoxName(Name).personName);
   const attachments = toAttachments(row.Attachments, id);
   const { GlobalKey, Name } = row.Sender;

@@ -30,8 +30,7 @@ type NoteRow = z.infer<typeof noteSchema>;
 function getCategory({ Positive, Points, Category }: NoteRow): Note['category'] {
   if (Positive || Category?.Type === 'pozytywna') return 'positive';
   if (Category?.Type === 'negatywna' || (Points ?? 0) < 0) return 'negative';
-  const isNeutral = /neutraln|informac/i.test(`${Category?.Type} ${Category?.Name}`);
-  return Positive === false && !isNeutral ? 'negative' : 'neutral';
+  return Positive === false && !Category ? 'negative' : 'neutral';
 }
 
 export function toNote(row: NoteRow): Note {
