@@ -2,6 +2,7 @@ import { sortBy, uniqBy } from 'es-toolkit';
 
 import type { Student } from '../../domain/model';
 import type { JournalSession, StudentContext } from '../journalAdapter';
+import { hasErrorKind } from './api/responses';
 import { fetchDownloadLink } from './attachments';
 import type { Connection, LibrusAccount } from './auth/librusAccount';
 import { fetchMessageBody } from './messages/messageBody';
@@ -18,17 +19,26 @@ async function fetchNewStudent({ dataApi, linkedAccountId }: Connection): Promis
   return mapStudent(await fetchIdentity(dataApi), linkedAccountId);
 }
 
+/** A linked login that the journal refuses is left out, unless no other one works. */
+async function fetchStudents(account: LibrusAccount): Promise<Student[]> {
+  const results = await Promise.allSettled((await account.fetchConnections()).map(fetchNewStudent));
+  const students = results.flatMap((result) => (result.status === 'fulfilled' ? result.value : []));
+  for (const result of results) {
+    if (result.status === 'fulfilled') continue;
+    const isRefused = hasErrorKind(result.reason, 'unsupportedAccount', 'notOffered');
+    if (!isRefused || students.length === 0) throw result.reason;
+  }
+  // A Konto LIBRUS can link both the parent's and the student's login of one child.
+  const parentsFirst = sortBy(students, [({ role }) => (role === 'parent' ? 0 : 1)]);
+  return uniqBy(parentsFirst, ({ studentKey }) => studentKey);
+}
+
 export function createLibrusSession(account: LibrusAccount): JournalSession {
   const getConnection = ({ student }: StudentContext) =>
     account.getConnection(getStudentReference(student).linkedAccountId);
 
   return {
-    async fetchStudents() {
-      const students = await Promise.all((await account.fetchConnections()).map(fetchNewStudent));
-      // A Konto LIBRUS can link both the parent's and the student's login of one child.
-      const parentsFirst = sortBy(students, [({ role }) => (role === 'parent' ? 0 : 1)]);
-      return uniqBy(parentsFirst, ({ studentKey }) => studentKey);
-    },
+    fetchStudents: () => fetchStudents(account),
 
     async fetchStudent(context) {
       const { student } = context;

@@ -1,4 +1,4 @@
-import { chunk, isEqual, memoize, noop, union, uniq } from 'es-toolkit';
+import { chunk, isEqual, isNotNil, memoize, noop, union, uniq } from 'es-toolkit';
 
 import type { DateString, JsonValue } from '../../../domain/model';
 import type { StudentContext } from '../../journalAdapter';
@@ -87,7 +87,8 @@ export function createLookupLoader(
     try {
       return await fetchEntries(table, `${table.path}/0,${ids.map(encodeURIComponent).join(',')}`);
     } catch (error) {
-      if (hasErrorKind(error, 'serverError') && error.details.statusCode === 400) return {};
+      // The whole table has just loaded, so such an error means that the path has no id form.
+      if (hasErrorKind(error, 'serverError', 'malformedResponse')) return {};
       throw error;
     }
   }
@@ -112,7 +113,7 @@ export function createLookupLoader(
     table: LookupTable<Value>,
     optionalIds: OptionalId[],
   ) {
-    const ids = uniq(optionalIds).filter((id) => typeof id === 'string');
+    const ids = uniq(optionalIds).filter(isNotNil).map(String);
     if (ids.length > 0) await refreshIfStale(table);
     if (findUnknownIds(table, ids).length > 0) {
       await refreshTable(table);

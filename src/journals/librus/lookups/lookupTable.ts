@@ -14,7 +14,7 @@ export interface LookupTable<Value extends JsonValue> extends ListDefinition<[st
 
 export type LookupEntries<Value> = Record<string, Value>;
 
-export type OptionalId = string | null | undefined;
+export type OptionalId = string | number | null | undefined;
 
 /** Defines a table whose rows have an `Id`. `valueSchema` reduces a row to the cached value. */
 export function defineLookupTable<Value extends JsonValue>(
@@ -30,7 +30,7 @@ export function defineLookupTable<Value extends JsonValue>(
 }
 
 export function findEntry<Value>(entries: LookupEntries<Value>, id: OptionalId): Value | null {
-  return id ? (entries[id] ?? null) : null;
+  return id === null || id === undefined ? null : (entries[id] ?? null);
 }
 
 /** For a reference without which the record would be wrong. `fieldName` holds that reference. */

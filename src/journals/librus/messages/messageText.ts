@@ -4,7 +4,10 @@ import type { RichText } from '../../../domain/model';
 import { escapeHtml, parseRichText } from '../../../domain/richText';
 
 const BASE64_PATTERN = /^[A-Za-z0-9+/]+={0,2}$/;
+const CDATA_START = '<![CDATA[';
 const REPLACEMENT_CHARACTER = '\uFFFD';
+/** A single plain word, such as `Test`, can look like base64. */
+const MAX_WORD_LENGTH = 24;
 
 /** Text that is not base64 of UTF-8 stays unchanged, since some previews arrive as plain text. */
 function decodeBase64(content: string): string {
@@ -13,7 +16,7 @@ function decodeBase64(content: string): string {
 
   // A preview is cut at a byte count, possibly inside a character.
   const text = Base64.decode(encoded).replace(/\uFFFD$/, '');
-  const isPlainWord = text.includes(REPLACEMENT_CHARACTER) && /^[A-Za-z]{1,24}$/.test(encoded);
+  const isPlainWord = text.includes(REPLACEMENT_CHARACTER) && encoded.length <= MAX_WORD_LENGTH;
   return isPlainWord ? content : text;
 }
 
@@ -21,7 +24,8 @@ function decodeBase64(content: string): string {
 function unwrapContent(text: string): string {
   if (!/^\s*(<\?xml[^>]*>\s*)?<Message>/.test(text)) return text;
   const content = /<Content>([\s\S]*)/.exec(text)?.[1] ?? '';
-  if (!content.trimStart().startsWith('<![')) return content.replace(/<\/Content>[\s\S]*/, '');
+  const firstMarker = content.trimStart().slice(0, CDATA_START.length);
+  if (!CDATA_START.startsWith(firstMarker)) return content.replace(/<\/Content>[\s\S]*/, '');
 
   const sectionPattern = /\s*<!\[CDATA\[([\s\S]*?)(?:\]\]>|\]{0,2}$)/y;
   let unwrapped = '';

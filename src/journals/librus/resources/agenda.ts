@@ -124,6 +124,7 @@ export async function loadMeetings(
   ]);
   const rows = list.rows.filter(
     (row) =>
+      row.Time === null ||
       !agenda?.records.some(
         ({ type, date, startTime }) =>
           type === 'other' && date === row.Date && startTime === row.Time,

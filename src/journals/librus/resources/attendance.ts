@@ -1,24 +1,32 @@
+import { uniq } from 'es-toolkit';
 import { z } from 'zod';
 
 import type { Attendance, AttendanceType } from '../../../domain/model';
 import type { RecordBatch } from '../../syncTask';
-import { dateSchema, flagSchema, idSchema, numberSchema, refSchema } from '../api/fields';
+import { dateSchema, flagSchema, idSchema, isId, numberSchema, refSchema } from '../api/fields';
 import { PRIORITY } from '../api/priority';
 import { createBatch, fetchRecordList } from '../api/recordList';
 import { defineLookupTable, findEntry, requireEntry } from '../lookups/lookupTable';
 import { COURSES, SUBJECTS } from '../lookups/sharedTables';
 import type { TaskContext } from '../taskContext';
 
+type RawId = number | string;
+
+function isRef(value: unknown): boolean {
+  return typeof value === 'object' && value !== null && 'Id' in value && isId(value.Id);
+}
+
+/** The list has thousands of rows, so its schema avoids the cost of transforms and nested objects. */
 const ATTENDANCES = {
   path: 'Attendances',
   rootKey: 'Attendances',
   idPrefix: 'attendance-',
   rowSchema: z.object({
-    Id: idSchema,
+    Id: z.custom<RawId>(isId),
     Date: dateSchema,
     LessonNo: numberSchema.nullish(),
-    Type: refSchema,
-    Lesson: refSchema.nullish(),
+    Type: z.custom<{ Id: RawId }>(isRef),
+    Lesson: z.custom<{ Id: RawId }>(isRef).nullish(),
   }),
 };
 
@@ -35,12 +43,12 @@ const attendanceTypeSchema = z
   .object({
     Id: idSchema,
     Name: z.string().trim(),
-    IsPresenceKind: flagSchema.nullable().optional(),
+    IsPresenceKind: z.union([z.null().default(null), flagSchema]),
     StandardType: refSchema.nullish(),
   })
   .transform(({ Id, Name, IsPresenceKind, StandardType }) => {
     const type = STANDARD_TYPES[StandardType ?? Id] ?? 'other';
-    return { type, typeName: Name, countsAs: getCountsAs(type, IsPresenceKind ?? null) };
+    return { type, typeName: Name, countsAs: getCountsAs(type, IsPresenceKind) };
   });
 
 export const ATTENDANCE_TYPES = defineLookupTable(
@@ -61,11 +69,11 @@ export async function loadAttendance(context: TaskContext): Promise<RecordBatch<
   const listRequest = fetchRecordList(dataApi, ATTENDANCES, { priority: PRIORITY.background });
   lookups.prefetch(ATTENDANCE_TYPES, COURSES);
   const list = await listRequest;
-  const courseIds = [...new Set(list.rows.map((row) => row.Lesson))];
+  const courseIds = uniq(list.rows.map((row) => row.Lesson?.Id));
   const [types, courses] = await Promise.all([
     lookups.resolve(
       ATTENDANCE_TYPES,
-      list.rows.map((row) => row.Type),
+      list.rows.map((row) => row.Type.Id),
     ),
     lookups.resolve(COURSES, courseIds),
   ]);
@@ -77,8 +85,8 @@ export async function loadAttendance(context: TaskContext): Promise<RecordBatch<
   return createBatch(
     list,
     (row, id): Attendance => {
-      const { type, typeName, countsAs } = requireEntry(types, row.Type, 'Type');
-      const subject = findEntry(subjects, findEntry(courses, row.Lesson)?.subjectId);
+      const { type, typeName, countsAs } = requireEntry(types, row.Type.Id, 'Type');
+      const subject = findEntry(subjects, findEntry(courses, row.Lesson?.Id)?.subjectId);
       return { id, date: row.Date, slot: row.LessonNo ?? null, subject, type, typeName, countsAs };
     },
     context.isInOpenYear,

@@ -80,6 +80,12 @@ async function fetchSchool(dataApi: DataApi) {
   return { Id: SchoolId, Name: null };
 }
 
+/** `Me` can omit the class, so it is requested anyway; only an expected class can fail. */
+async function fetchClass(dataApi: DataApi, isExpected: boolean) {
+  const request = fetchValue(dataApi, 'Classes', classSchema);
+  return (await (isExpected ? getIfOffered(request) : request.catch(() => null)))?.Class ?? null;
+}
+
 /** A preschool login is refused both attendance and grades; a school can disable just one. */
 async function checkMessagesOnly(dataApi: DataApi): Promise<boolean> {
   const isRefused = async (path: string) =>
@@ -99,12 +105,12 @@ export async function fetchIdentity(dataApi: DataApi) {
   const { GroupId: groupId, UserId: userId } = me.Account;
   await assertFamilyAccount(dataApi, groupId, userId);
 
-  const classRequest = me.Class ? getIfOffered(fetchValue(dataApi, 'Classes', classSchema)) : null;
+  const classRequest = fetchClass(dataApi, Boolean(me.Class));
   const fetchFormTutor = async () => {
-    const tutorId = (await classRequest)?.Class.ClassTutor;
+    const tutorId = (await classRequest)?.ClassTutor;
     return tutorId ? fetchUser(dataApi, tutorId) : null;
   };
-  const [classResponse, school, user, units, gradingSystem, isMessagesOnly, formTutor] =
+  const [schoolClass, school, user, units, gradingSystem, isMessagesOnly, formTutor] =
     await Promise.all([
       classRequest,
       fetchSchool(dataApi),
@@ -115,7 +121,6 @@ export async function fetchIdentity(dataApi: DataApi) {
       fetchFormTutor().catch(() => null),
     ]);
 
-  const schoolClass = classResponse?.Class ?? null;
   return {
     me,
     isParent: PARENT_GROUP_IDS.includes(groupId),

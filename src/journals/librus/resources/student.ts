@@ -100,10 +100,8 @@ export function mapStudent(
 export function updateStudent(stored: Student, identity: Identity): Student {
   const { linkedAccountId, classId } = getStudentReference(stored);
   const student = mapStudent(identity, linkedAccountId, stored);
-  const hasLeftClass = classId !== null && !identity.me.Class;
-  if (student.studentKey !== stored.studentKey || hasLeftClass) {
-    return { ...stored, isEnrolled: false };
-  }
-  const isClassRefused = classId !== null && identity.schoolClass === null;
-  return isClassRefused ? stored : student;
+  if (student.studentKey !== stored.studentKey) return { ...stored, isEnrolled: false };
+  // A student can be between classes, which must not end the enrolment or drop the class key.
+  const isClassMissing = classId !== null && identity.schoolClass === null;
+  return isClassMissing ? stored : student;
 }
