@@ -49,7 +49,8 @@ export function startLinkSession(identity: BrowserIdentity, listener: SessionLis
     if (state.status === 'linked' && isOwnComputer === (state.expiresAt === null)) return;
     const expiresAt = isOwnComputer ? null : Date.now() + TEMPORARY_LINK_LIFETIME_MS;
     setState({ status: 'linked', expiresAt });
-    identity.setStored(isOwnComputer).catch(handleError);
+    // A browser that blocks site data still gets notifications until the tab closes.
+    identity.setStored(isOwnComputer).catch(reportError);
     unsubscribeFromItems ??= subscribeToRelayedItems({
       firestore,
       linkId,
@@ -57,7 +58,8 @@ export function startLinkSession(identity: BrowserIdentity, listener: SessionLis
       hasBacklog: isRestored,
       onChange: listener.onNotificationsChange,
       // The rules refuse this query only once the link has ended.
-      onError: () => endSession('unlinked'),
+      onError: ({ code }) =>
+        code === 'permission-denied' ? endSession('unlinked') : handleError(),
     });
   }
 

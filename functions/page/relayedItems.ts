@@ -5,6 +5,7 @@ import {
   orderBy,
   query,
   type Firestore,
+  type FirestoreError,
   type QueryDocumentSnapshot,
   type Timestamp,
 } from 'firebase/firestore';
@@ -28,7 +29,7 @@ interface RelayedItemsOptions {
   /** Whether the first snapshot holds items that arrived while the page was closed. */
   hasBacklog: boolean;
   onChange(notifications: ReceivedNotification[]): void;
-  onError(): void;
+  onError(error: FirestoreError): void;
 }
 
 /** An item that cannot be decrypted is left out, so that it does not hide the others. */

@@ -18,9 +18,11 @@ export function createDeviceCloud(
   return createLazyBackend(getBrowserPageUrl({ config }), async () => {
     const { getReactNativePersistence } = await import('firebase/auth');
     const { createFirebaseBackend } = await import('./firebaseBackend');
+    const authStorage = createAuthStorage(secureStorage);
     return createFirebaseBackend({
       config,
-      persistence: getReactNativePersistence(createAuthStorage(secureStorage)),
+      persistence: getReactNativePersistence(authStorage),
+      hasStoredUser: authStorage.hasUser,
       getRandomBytes: (byteCount) => cryptography.getRandomBytes(byteCount),
     });
   });

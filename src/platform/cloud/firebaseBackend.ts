@@ -1,13 +1,12 @@
 import type { CloudBackend } from './cloudBackend';
 import { subscribeToClass } from './firebaseClassListener';
-import { createFirebaseConnection } from './firebaseConnection';
+import { createFirebaseConnection, type FirebaseConnectionOptions } from './firebaseConnection';
 import { createFirebaseEvents } from './firebaseEvents';
 import { createFirebaseLinks } from './firebaseLinks';
 import { getBrowserPageUrl } from './firebaseProject';
-import type { FirebaseServicesOptions } from './firebaseServices';
 import type { GetRandomBytes } from './relayEncryption';
 
-export interface FirebaseBackendOptions extends FirebaseServicesOptions {
+export interface FirebaseBackendOptions extends FirebaseConnectionOptions {
   getRandomBytes: GetRandomBytes;
 }
 

@@ -1,0 +1,18 @@
+import { delay } from 'es-toolkit';
+
+const TIMEOUT_MS = 30_000;
+const POLL_INTERVAL_MS = 50;
+
+/** Repeats `assertCondition` until it stops throwing; rethrows its error after the timeout. */
+export async function waitUntil(assertCondition: () => unknown): Promise<void> {
+  const deadline = Date.now() + TIMEOUT_MS;
+  for (;;) {
+    try {
+      await assertCondition();
+      return;
+    } catch (error) {
+      if (Date.now() > deadline) throw error;
+      await delay(POLL_INTERVAL_MS);
+    }
+  }
+}
