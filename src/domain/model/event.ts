@@ -34,6 +34,27 @@ export interface SharedEvent extends EventContent {
   updatedAt: Timestamp;
 }
 
+/** Where an own event is published. It stays with that class when the profile's class changes. */
+export interface EventShare {
+  classKey: string;
+  className: string;
+  authorName: string;
+}
+
+export type ShareOperationKind = 'publish' | 'delete';
+
+/** An event that the user created. When shared, its `id` is also the id of the published copy. */
+export interface OwnEvent extends EventContent {
+  id: string;
+  profileId: string;
+  share: EventShare | null;
+  /** The write that the server refused, until the user saves the event again. */
+  refusedOperation: ShareOperationKind | null;
+}
+
+export type ShareStatus =
+  'private' | 'queued' | 'published' | 'unshareQueued' | 'shareRefused' | 'unshareRefused';
+
 /** An event of any source, as screens display it. */
 export interface AgendaEvent extends JournalEvent {
   source: 'journal' | 'own' | 'shared';
@@ -41,5 +62,5 @@ export interface AgendaEvent extends JournalEvent {
   /** The author of an event whose source is `shared`. */
   authorName: string | null;
   /** Whether an event whose source is `own` is published to the class. */
-  shareStatus: 'private' | 'queued' | 'published' | null;
+  shareStatus: ShareStatus | null;
 }
