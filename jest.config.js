@@ -64,10 +64,10 @@ function createPhoneProject(platform) {
 module.exports = {
   testTimeout: 120_000,
   projects: [
-    createNodeProject('logic', [
-      '<rootDir>/{src,dev,test}/**/*.test.ts',
-      '!<rootDir>/test/{firebase,e2e}/**',
-    ]),
+    {
+      ...createNodeProject('logic', ['<rootDir>/{src,dev,test}/**/*.test.ts']),
+      testPathIgnorePatterns: ['/node_modules/', '<rootDir>/test/(firebase|e2e)/'],
+    },
     createNodeProject('firebase', ['<rootDir>/test/firebase/**/*.test.ts']),
     createNodeProject('e2e', ['<rootDir>/test/e2e/**/*.test.ts']),
     createPhoneProject('android'),
