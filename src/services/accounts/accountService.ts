@@ -1,20 +1,23 @@
-import type { Account, Profile, Student } from '../../domain/model';
-import type { SignInResult } from '../../journals/journalAdapter';
-import type { LoginValues } from '../../journals/loginMethod';
-import { selectAccounts, selectProfiles } from '../../store/accounts/accountSelectors';
-import { accountSaved, profileActivated } from '../../store/accounts/accountsSlice';
+import PQueue from 'p-queue';
+
+import type { Profile, Student } from '../../domain/model';
+import {
+  selectAccount,
+  selectAccountProfiles,
+  selectStudentProfile,
+} from '../../store/accounts/accountSelectors';
+import { profileActivated, profileUpdated } from '../../store/accounts/accountsSlice';
 import type { ComputerLinkService } from '../notifications/computerLinkService';
 import type { ServiceContext } from '../serviceContext';
 import type { SharingService } from '../sharing/sharingService';
 import type { RefreshService } from '../sync/refreshService';
 import type { CredentialVault } from './credentialVault';
+import { removeProfile } from './removeProfile';
+import { waitForSyncs } from './runningSyncs';
+import { saveProfiles } from './saveProfiles';
+import { createSignInService } from './signInService';
 
 export type AccountService = ReturnType<typeof createAccountService>;
-
-/** A successful sign-in whose students the user has not chosen yet. It is never stored. */
-export interface PendingAccount extends SignInResult {
-  systemType: string;
-}
 
 interface AccountDependencies {
   vault: CredentialVault;
@@ -23,59 +26,70 @@ interface AccountDependencies {
   computerLinks: ComputerLinkService;
 }
 
-export function createAccountService(
-  { device, store, persistence, sessions }: ServiceContext,
-  { vault }: AccountDependencies,
-) {
-  async function signIn(loginMethodId: string, values: LoginValues): Promise<PendingAccount> {
-    const adapter = sessions.adapters.find(({ loginMethods }) =>
-      loginMethods.some(({ id }) => id === loginMethodId),
-    );
-    if (!adapter) throw new Error(`No adapter has loginMethodId ${loginMethodId}`);
-    return { ...(await adapter.signIn(loginMethodId, values)), systemType: adapter.systemType };
-  }
-
-  /** Stores the account with a profile for each of `students`, and returns the profile ids. */
-  async function addProfiles(pending: PendingAccount, students: Student[]): Promise<string[]> {
-    const { systemType, accountKey, loginMethodId } = pending;
-    const storedAccount = selectAccounts(store.getState()).find(
-      (account) => account.systemType === systemType && account.accountKey === accountKey,
-    );
-    const account: Account = {
-      id: storedAccount?.id ?? device.cryptography.createUuid(),
-      createdAt: storedAccount?.createdAt ?? Date.now(),
-      status: 'active',
-      systemType,
-      accountKey,
-      loginMethodId,
-    };
-    const profiles = students.map((student): Profile => ({
-      id: device.cryptography.createUuid(),
-      manualRegisterNumber: null,
-      createdAt: Date.now(),
-      lastSyncAt: null,
-      ...selectProfiles(store.getState()).find(
-        ({ studentKey, role }) => studentKey === student.studentKey && role === student.role,
-      ),
-      ...student,
-      accountId: account.id,
-      consecutiveFailureCount: 0,
-      lastFailureKind: null,
-    }));
-
-    sessions.closeSession(account.id);
-    await vault.saveSecrets(account.id, pending.secrets);
-    store.dispatch(accountSaved({ account, profiles }));
-    await persistence.saveUserData();
-    const profileIds = profiles.map(({ id }) => id);
-    await Promise.all(profileIds.map(persistence.loadJournal));
-    return profileIds;
-  }
+export function createAccountService(context: ServiceContext, dependencies: AccountDependencies) {
+  const { store, persistence, sessions, queryClient } = context;
+  const { vault, refresh, sharing } = dependencies;
+  const changeQueue = new PQueue({ concurrency: 1 });
 
   async function activateProfile(profileId: string): Promise<void> {
     await persistence.loadJournal(profileId);
     store.dispatch(profileActivated(profileId));
   }
 
-  return { signIn, addProfiles, activateProfile };
+  /** Activates the first of the profiles, and syncs all of them in the background. */
+  async function startProfiles(profileIds: string[]): Promise<void> {
+    if (profileIds[0]) await activateProfile(profileIds[0]);
+    void refresh.refreshProfiles(profileIds, true);
+  }
+
+  /** The enrolled students of the account that have no profile. Rejects with `JournalError`. */
+  async function fetchSiblings(accountId: string): Promise<Student[]> {
+    const account = selectAccount(store.getState(), accountId);
+    const [profile] = selectAccountProfiles(store.getState(), accountId);
+    if (!account || !profile) return [];
+    const { session, runRequest } = await sessions.connectProfile(profile.id);
+    const students = await runRequest(() => session.fetchStudents());
+    return students.filter(
+      (student) =>
+        student.isEnrolled && !selectStudentProfile(store.getState(), account.systemType, student),
+    );
+  }
+
+  /** Returns the new profile ids, without a sync. Rejects with `StorageWriteError`. */
+  function addSiblings(accountId: string, students: Student[]): Promise<string[]> {
+    async function saveSiblings() {
+      const account = selectAccount(store.getState(), accountId);
+      if (!account) throw new Error(`No account has accountId ${accountId}`);
+      return saveProfiles(context, account, students);
+    }
+    return changeQueue.add(saveSiblings, { throwOnTimeout: true });
+  }
+
+  function saveProfileFields(profileId: string, fields: Partial<Profile>): Promise<void> {
+    store.dispatch(profileUpdated({ profileId, fields }));
+    return persistence.saveUserData();
+  }
+
+  /** For a child who has left the school, which a journal may report only as an expired login. */
+  async function stopSyncing(profileId: string): Promise<void> {
+    // A running sync would mark the student as enrolled again.
+    await waitForSyncs(queryClient, [profileId]);
+    await saveProfileFields(profileId, { isEnrolled: false });
+  }
+
+  return {
+    ...createSignInService(context, vault, changeQueue),
+    activateProfile,
+    startProfiles,
+    fetchSiblings,
+    addSiblings,
+    stopSyncing,
+    saveRegisterNumber: (profileId: string, manualRegisterNumber: number | null) =>
+      saveProfileFields(profileId, { manualRegisterNumber }),
+    removeProfile: (profileId: string, { shouldDeleteShares = false } = {}): Promise<void> =>
+      changeQueue.add(async () => {
+        if (shouldDeleteShares) await sharing.unshareProfileEvents(profileId);
+        await removeProfile(context, dependencies, profileId);
+      }),
+  };
 }

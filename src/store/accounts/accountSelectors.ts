@@ -1,4 +1,4 @@
-import type { Account, Profile } from '../../domain/model';
+import type { Account, Profile, Student } from '../../domain/model';
 import { MAX_CONSECUTIVE_FAILURES } from '../../domain/sync/failures';
 import type { RootState } from '../rootReducer';
 
@@ -41,4 +41,31 @@ export function selectSyncProblem(state: RootState, profileId: string): SyncProb
   if (profile.consecutiveFailureCount >= MAX_CONSECUTIVE_FAILURES) return 'error';
   if (profile.lastFailureKind === 'maintenance') return 'maintenance';
   return profile.lastFailureKind === null ? null : 'unreachable';
+}
+
+export function selectAccountProfiles(state: RootState, accountId: string): Profile[] {
+  return selectProfiles(state).filter((profile) => profile.accountId === accountId);
+}
+
+export function selectAccountByKey(
+  state: RootState,
+  { systemType, accountKey }: Pick<Account, 'systemType' | 'accountKey'>,
+): Account | undefined {
+  return selectAccounts(state).find(
+    (account) => account.systemType === systemType && account.accountKey === accountKey,
+  );
+}
+
+/** The profile with the same student and role, on any account of the system. */
+export function selectStudentProfile(
+  state: RootState,
+  systemType: string,
+  student: Student,
+): Profile | undefined {
+  return selectProfiles(state).find(
+    ({ studentKey, role, accountId }) =>
+      studentKey === student.studentKey &&
+      role === student.role &&
+      selectAccount(state, accountId)?.systemType === systemType,
+  );
 }
