@@ -54,6 +54,8 @@ export const agenda = {
     restored: 'Restored',
   },
   detail: {
+    title: 'Event',
+    overdue: 'overdue',
     missingTitle: 'This event is gone',
     missingMessage: 'It was deleted or hidden.',
     due: 'Due',
@@ -70,11 +72,11 @@ export const agenda = {
     author: 'Shared by',
     visibility: 'Sharing',
     hide: 'Hide',
-    hideDetail: 'Only on this profile',
     hideAuthor: 'Hide everything from {{name}}',
     unshare: 'Stop sharing',
   },
   deletion: {
+    action: 'Delete event',
     title: 'Delete this event?',
     privateMessage: 'This can’t be undone.',
     sharedMessage: 'It will be deleted for the whole class too.',

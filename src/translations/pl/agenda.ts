@@ -59,6 +59,8 @@ export const agenda: PolishTranslation<typeof english> = {
     restored: 'Przywrócono',
   },
   detail: {
+    title: 'Wydarzenie',
+    overdue: 'po terminie',
     missingTitle: 'Tego wydarzenia już nie ma',
     missingMessage: 'Zostało usunięte lub ukryte.',
     due: 'Termin',
@@ -79,11 +81,11 @@ export const agenda: PolishTranslation<typeof english> = {
     author: 'Udostępnia',
     visibility: 'Udostępnianie',
     hide: 'Ukryj',
-    hideDetail: 'Tylko w tym profilu',
     hideAuthor: 'Ukryj wszystko od: {{name}}',
     unshare: 'Przestań udostępniać',
   },
   deletion: {
+    action: 'Usuń wydarzenie',
     title: 'Usunąć to wydarzenie?',
     privateMessage: 'Tego nie można cofnąć.',
     sharedMessage: 'Zniknie także u całej klasy.',

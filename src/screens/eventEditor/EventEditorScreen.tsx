@@ -1,0 +1,86 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner, Button, IconButton, ScrollScreen } from '../../components';
+import { BackHeader } from '../../components/app/BackHeader';
+import { useProfile } from '../../components/app/ProfileScope';
+import { DeleteEventDialog } from '../../components/events/DeleteEventDialog';
+import { useOwnEventActions } from '../../components/events/useOwnEventActions';
+import { useDiscardGuard } from '../../components/forms/useDiscardGuard';
+import type { EventFormOutput } from '../../domain/events/eventForm';
+import type { RootScreenProps } from '../../routes/routeParams';
+import { useServices } from '../../services/ServicesContext';
+import { selectOwnEvent } from '../../store/agenda/sharingSelectors';
+import { useAppSelector } from '../../store/hooks';
+import { EventFields } from './EventFields';
+import { ShareField } from './ShareField';
+import { useEventForm } from './useEventForm';
+import { useEventShare } from './useEventShare';
+
+export function EventEditorScreen({ route, navigation }: RootScreenProps<'EventEditor'>) {
+  const { eventId: editedEventId, initialValues } = route.params;
+  const { t } = useTranslation();
+  const { cryptography } = useServices().device;
+  const { id: profileId, studentName, className } = useProfile();
+  // One id for the life of the editor, so that a repeated Save makes no duplicate.
+  const [eventId] = useState(() => editedEventId ?? cryptography.createUuid());
+  const storedEvent = useAppSelector((state) => selectOwnEvent(state, eventId));
+  const form = useEventForm(storedEvent, initialValues);
+  const share = useEventShare(storedEvent);
+  const { saving, deletion, errorMessage } = useOwnEventActions(eventId);
+  const { discardDialog, allowLeaving } = useDiscardGuard(form.formState.isDirty);
+  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+  const isEditing = editedEventId !== undefined;
+
+  /** An edit starts on the event's detail screen, which closes too. */
+  function returnToList(): void {
+    allowLeaving();
+    navigation.pop(isEditing ? 2 : 1);
+  }
+
+  function saveEvent({ isShared, ...content }: EventFormOutput): void {
+    const input = { ...content, profileId, share: isShared ? share : null };
+    saving.mutate(input, { onSuccess: returnToList });
+  }
+
+  const deleteButton = isEditing && (
+    <IconButton
+      icon="delete"
+      label={t('agenda.deletion.action')}
+      onPress={() => setIsConfirmingDeletion(true)}
+    />
+  );
+
+  return (
+    <ScrollScreen
+      header={
+        <BackHeader
+          backKind="close"
+          title={t(isEditing ? 'agenda.editor.editTitle' : 'agenda.editor.newTitle')}
+          subtitle={[studentName, className].filter(Boolean).join(' · ')}
+          action={deleteButton}
+        />
+      }
+      footer={
+        <>
+          {errorMessage && <Banner variant="error" message={errorMessage} />}
+          <Button
+            label={t('common.actions.save')}
+            isLoading={saving.isPending}
+            onPress={() => void form.handleSubmit(saveEvent)()}
+          />
+        </>
+      }
+    >
+      <EventFields form={form} />
+      <ShareField form={form} share={share} />
+      <DeleteEventDialog
+        isVisible={isConfirmingDeletion}
+        isShared={Boolean(storedEvent?.share)}
+        onClose={() => setIsConfirmingDeletion(false)}
+        onConfirm={() => deletion.mutate(undefined, { onSuccess: returnToList })}
+      />
+      {discardDialog}
+    </ScrollScreen>
+  );
+}
