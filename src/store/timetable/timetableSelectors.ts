@@ -1,7 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { daysInWeek } from 'date-fns/constants';
 
 import { getLuckyNumberStatus } from '../../domain/luckyNumber';
 import type { DateString, Lesson, Timestamp } from '../../domain/model';
+import { addDaysToDate, getWeekStart } from '../../domain/schoolTime';
 import {
   createTimetable,
   findDisplayedDay,
@@ -39,6 +41,16 @@ export const selectNextSchoolDay = createSelector(
 
 /** Takes the Monday of the week. */
 export const selectWeekGrid = createSelector([selectTimetable, selectDateArgument], createWeekGrid);
+
+/** Takes today's date and returns it; after the last day of this week's grid, next Monday. */
+export const selectDefaultGridDate = createSelector(
+  [selectTimetable, selectDateArgument],
+  (timetable, today) => {
+    const weekStart = getWeekStart(today);
+    const hasDaysLeft = createWeekGrid(timetable, weekStart).days.some(({ date }) => date >= today);
+    return hasDaysLeft ? today : addDaysToDate(weekStart, daysInWeek);
+  },
+);
 
 /** Today until its last bell, then the next school day; null when no later lesson is stored. */
 export function selectDisplayedDay(

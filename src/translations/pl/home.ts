@@ -1,4 +1,66 @@
 import type { home as english } from '../en/home';
 import type { PolishTranslation } from '../polishTranslation';
 
-export const home: PolishTranslation<typeof english> = {};
+export const home: PolishTranslation<typeof english> = {
+  countdown: {
+    lessonEnds: 'Do końca {{slot}}. lekcji',
+    extraClassEnds: 'Do końca zajęć dodatkowych',
+    breakEnds: 'Do końca przerwy',
+    schoolStarts: 'Do pierwszej lekcji',
+    progress: 'Postęp lekcji',
+    next: 'Potem: {{subject}} o {{time}}',
+    nextInRoom: 'Potem: {{subject}} o {{time}}, {{room}}',
+    lastLesson: 'To ostatnia lekcja na dziś',
+    dayBounds: 'Dziś od {{startTime}} do {{endTime}}',
+    nextStart: 'Początek o {{startTime}} · koniec lekcji o {{endTime}}',
+    lessonsOver: 'Koniec lekcji',
+    weekend: 'Weekend',
+    noLessons: 'Dziś nie ma lekcji',
+    allCancelled: 'Lekcje odwołane',
+    freeUntil: 'Wolne do {{date}} włącznie',
+    nextSchoolDay: 'Do szkoły: {{day}} na {{time}}',
+  },
+  tiles: {
+    unread: 'Nieprzeczytane',
+    unreadMessages: 'Nieprzeczytane wiadomości',
+    attendance: 'Frekwencja',
+    noData: 'Brak danych',
+  },
+  luckyNumber: {
+    title: 'Szczęśliwy numerek',
+    tile: 'Numerek',
+    tileTomorrow: 'Numerek jutro',
+    tileLater: 'Numerek: {{day}}',
+    notDrawn: 'Brak numerka na dziś',
+    lastDrawn: 'Ostatni to {{number}}, z {{date}}.',
+    onDate: 'w dniu {{date}}',
+    own: {
+      student: 'Twój numerek wygrywa {{day}}!',
+      parent: 'Numerek dziecka wygrywa {{day}}!',
+    },
+    registerNumber: {
+      student: 'Twój numer w dzienniku',
+      parent: 'Numer dziecka w dzienniku',
+    },
+    registerNumberMissing: 'Wpisz go, a damy znać o trafieniu',
+    popupSettings: 'Ustawienia powiadomienia',
+  },
+  lessons: {
+    title: 'Lekcje',
+    open: 'Otwórz plan lekcji',
+    showAll: 'Pokaż cały dzień',
+    showRemaining: 'Ukryj wcześniejsze lekcje',
+    empty: 'Brak nadchodzących lekcji',
+  },
+  grades: { title: 'Ostatnie oceny', open: 'Wszystkie oceny', empty: 'Nie ma jeszcze ocen' },
+  events: { title: 'Najbliższe 7 dni', open: 'Otwórz terminarz', empty: 'Nic nie zaplanowano' },
+  notDownloaded: 'Jeszcze nie pobrano',
+  lastSync: {
+    title: 'Ostatnia synchronizacja',
+    never: 'Jeszcze nie było',
+    inProgress: 'Trwa synchronizacja…',
+    enrolmentEnded: 'Nauka w tej szkole się zakończyła, więc dane się nie odświeżają.',
+    offline: 'Brak internetu. Widzisz zapisane dane.',
+    refresh: 'Synchronizuj teraz',
+  },
+};

@@ -1,0 +1,47 @@
+import { screen, within } from '@testing-library/react-native';
+
+import { LIBRUS_LOGINS } from '../../../dev/journals/librus/testLogins';
+import { installSchoolDayClock } from '../../../test/support/clock';
+import { openTab, press, renderApp } from '../../../test/support/renderApp';
+import { createTestPhone, type TestPhone } from '../../../test/support/testPhone';
+
+installSchoolDayClock();
+
+async function openFamilyView(phone: TestPhone) {
+  await renderApp(phone);
+  await openTab('Timetable');
+  await press(/^Switch profile/);
+  await press('Family view');
+}
+
+const getCard = (name: RegExp) => within(screen.getByRole('button', { name }));
+
+it('shows each child’s hours, changes, tests and news in that child’s card only', async () => {
+  const phone = await createTestPhone();
+  await phone.signIn(LIBRUS_LOGINS.konto);
+  const student = phone.journals.librus.getStudent('zofia');
+  student.addGrade({ subject: 'Chemia', value: '5' });
+  student.addTest({ subject: 'Chemia', date: '2027-01-14', topic: 'Kwasy' });
+  student.cancelLesson({ date: '2027-01-14', slot: 8 });
+
+  await openFamilyView(phone);
+
+  const card = getCard(/^Zofia Kowalska/);
+  expect(card.getByText('8:00–12:35')).toBeOnTheScreen();
+  expect(card.getByText('8:00–14:35')).toBeOnTheScreen();
+  expect(card.getByText('Cancelled: Muzyka')).toBeOnTheScreen();
+  expect(card.getByText('Test: Chemia')).toBeOnTheScreen();
+  expect(card.getByText('New: 1 grade, 1 event, 1 lesson change')).toBeOnTheScreen();
+  expect(getCard(/^Jan Kowalski/).getByText('Nothing new')).toBeOnTheScreen();
+});
+
+it('switches the profile and returns to Home on a tap', async () => {
+  const phone = await createTestPhone();
+  await phone.signIn(LIBRUS_LOGINS.konto);
+  await openFamilyView(phone);
+
+  await press(/^Jan Kowalski/);
+
+  expect(await screen.findByRole('button', { name: /^Switch profile: Jan/ })).toBeOnTheScreen();
+  expect(screen.getByRole('tab', { name: 'Home', selected: true })).toBeOnTheScreen();
+});
