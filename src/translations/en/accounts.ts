@@ -60,11 +60,8 @@ export const accounts = {
   detail: {
     title: 'Profile',
     removed: 'This profile has been removed',
-    school: 'School',
     formTutor: 'Form tutor',
-    signedInAs: 'Signed in as',
     account: 'Account',
-    needsRelogin: 'The e-journal no longer accepts this login.',
     notSyncing: 'This profile isn’t syncing. Its data stays readable. Sign in again to resume.',
     stopSyncing: 'Stop syncing',
     stopSyncingDetail: 'After leaving the school',
@@ -108,7 +105,7 @@ export const accounts = {
     copyFailed: 'Couldn’t copy the report.',
     emptyTitle: 'Not synced yet',
     emptyMessage: 'The results appear here after the first sync.',
-    statusCode: 'Status code {{statusCode}}',
+    statusCode: 'Status code: {{statusCode}}.',
     outcomes: {
       loaded: 'OK',
       partial: 'Incomplete',

@@ -65,11 +65,8 @@ export const accounts: PolishTranslation<typeof english> = {
   detail: {
     title: 'Profil',
     removed: 'Ten profil został usunięty',
-    school: 'Szkoła',
     formTutor: 'Wychowawca',
-    signedInAs: 'Zalogowano jako',
     account: 'Konto',
-    needsRelogin: 'E-dziennik nie przyjmuje już tych danych logowania.',
     notSyncing:
       'Ten profil się nie synchronizuje, ale jego dane są nadal dostępne. Aby wznowić, zaloguj się ponownie.',
     stopSyncing: 'Wyłącz synchronizację',
@@ -117,7 +114,7 @@ export const accounts: PolishTranslation<typeof english> = {
     copyFailed: 'Nie udało się skopiować raportu.',
     emptyTitle: 'Jeszcze bez synchronizacji',
     emptyMessage: 'Wyniki pojawią się tu po pierwszej synchronizacji.',
-    statusCode: 'Kod odpowiedzi {{statusCode}}',
+    statusCode: 'Kod odpowiedzi: {{statusCode}}.',
     outcomes: {
       loaded: 'OK',
       partial: 'Niepełne',

@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Avatar, Text } from '../../components';
+import { useProfile } from '../../components/app/ProfileScope';
+import { useToday } from '../../components/app/useClock';
+import { useFormatters } from '../../translations/useFormatters';
+
+export function ProfileSummary() {
+  const { t } = useTranslation();
+  const { formatTimestamp } = useFormatters();
+  const today = useToday();
+  const { studentName, className, schoolName, lastSyncAt } = useProfile();
+  return (
+    <View className="flex-row items-center gap-3.5 px-1 pb-1">
+      <Avatar name={studentName} variant="solid" size="large" />
+      <View className="flex-1">
+        <Text variant="headline" role="heading">
+          {studentName}
+        </Text>
+        <Text variant="label" className="font-medium text-muted">
+          {[className, schoolName].filter(Boolean).join(' · ')}
+        </Text>
+        <Text variant="detail">
+          {lastSyncAt === null
+            ? t('accounts.profiles.neverSynced')
+            : t('accounts.profiles.lastSynced', { time: formatTimestamp(lastSyncAt, today) })}
+        </Text>
+      </View>
+    </View>
+  );
+}
