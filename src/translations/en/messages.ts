@@ -41,6 +41,8 @@ export const messages = {
   },
   compose: {
     title: 'New message',
+    replyTitle: 'Reply',
+    forwardTitle: 'Forward message',
     to: 'To',
     chooseRecipients: 'Choose recipients',
     subject: 'Subject',
@@ -48,7 +50,6 @@ export const messages = {
     draftSaved: 'Draft saved on this phone',
     sent: 'Message sent',
     quote: 'Quote',
-    quoteHeading: '{{name}}, {{date}}:',
     forwardHeading:
       '--- Forwarded message ---\nFrom: {{name}}\nDate: {{date}}\nSubject: {{subject}}',
     attachmentsNotForwarded: 'Only the text is forwarded, without the attachments.',
@@ -68,7 +69,10 @@ export const messages = {
     deliveryUnknown:
       'The e-journal didn’t confirm this message, so it may already have been sent. Kajet won’t resend it by itself.',
     checkSent: 'Check Sent again',
-    notInSent: 'The message isn’t in Sent yet.',
+    checkResults: {
+      deliveryUnknown: 'Kajet couldn’t find the message in Sent. The draft is kept.',
+      earlierVersionSent: 'An earlier version of this message is in Sent.',
+    },
     resend: {
       title: 'Send it again?',
       deliveryUnknown:
@@ -86,8 +90,6 @@ export const messages = {
     discardMessage: 'Its text will be deleted from this phone.',
     limitReached:
       'This draft is too large to save beside the others. Shorten it, or discard other drafts.',
-    leaveTitle: 'Leave without saving?',
-    leaveMessage: 'Your latest changes couldn’t be saved and will be lost.',
   },
   recipients: {
     title: 'Recipients',

@@ -46,6 +46,8 @@ export const messages: PolishTranslation<typeof english> = {
   },
   compose: {
     title: 'Nowa wiadomość',
+    replyTitle: 'Odpowiedź',
+    forwardTitle: 'Przekaż wiadomość',
     to: 'Do',
     chooseRecipients: 'Wybierz odbiorców',
     subject: 'Temat',
@@ -53,7 +55,6 @@ export const messages: PolishTranslation<typeof english> = {
     draftSaved: 'Wersja robocza zapisana w telefonie',
     sent: 'Wiadomość wysłana',
     quote: 'Cytuj',
-    quoteHeading: '{{name}}, {{date}}:',
     forwardHeading:
       '--- Przekazana wiadomość ---\nOd: {{name}}\nData: {{date}}\nTemat: {{subject}}',
     attachmentsNotForwarded: 'Przekazujesz samą treść, bez załączników.',
@@ -73,7 +74,11 @@ export const messages: PolishTranslation<typeof english> = {
     deliveryUnknown:
       'Dziennik nie potwierdził wysyłki, więc wiadomość mogła już dotrzeć. Kajet nie wyśle jej ponownie bez Twojej zgody.',
     checkSent: 'Sprawdź w Wysłanych',
-    notInSent: 'Tej wiadomości nie ma jeszcze w Wysłanych.',
+    checkResults: {
+      deliveryUnknown:
+        'Kajet nie znalazł wiadomości w Wysłanych. Wersja robocza została zachowana.',
+      earlierVersionSent: 'Wcześniejsza wersja tej wiadomości jest w Wysłanych.',
+    },
     resend: {
       title: 'Wysłać ponownie?',
       deliveryUnknown:
@@ -91,8 +96,6 @@ export const messages: PolishTranslation<typeof english> = {
     discardMessage: 'Jej treść zniknie z telefonu.',
     limitReached:
       'Ta wersja robocza nie mieści się obok pozostałych. Skróć ją albo usuń inne wersje robocze.',
-    leaveTitle: 'Wyjść bez zapisywania?',
-    leaveMessage: 'Ostatnich zmian nie udało się zapisać, więc przepadną.',
   },
   recipients: {
     title: 'Odbiorcy',

@@ -1,0 +1,3 @@
+import type { JournalErrorKind } from '../../domain/model';
+
+export type RequestFailure = JournalErrorKind | 'offline';

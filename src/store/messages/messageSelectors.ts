@@ -1,0 +1,74 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import { createAddressBook } from '../../domain/messages/addressBook';
+import { getSearchEntry } from '../../domain/messages/messageSearch';
+import type { Message, MessageBody, MessageFolder } from '../../domain/model';
+import { selectProfile } from '../accounts/accountSelectors';
+import { selectCollection, selectIsResourceAvailable } from '../journal/journalSelectors';
+import type { RootState } from '../rootReducer';
+
+function createIdMap<Item extends { id: string }>(records: readonly Item[]): Map<string, Item> {
+  return new Map(records.map((record) => [record.id, record]));
+}
+
+const selectInbox = (state: RootState, profileId: string) =>
+  selectCollection(state, profileId, 'inbox');
+
+const selectSent = (state: RootState, profileId: string) =>
+  selectCollection(state, profileId, 'sent');
+
+export const selectUnreadCount = createSelector(
+  [selectInbox],
+  (inbox) => inbox.filter(({ isRead }) => !isRead).length,
+);
+
+/** Newest first, over every stored school year. */
+export const selectFolderMessages = createSelector(
+  [
+    (state: RootState, profileId: string, folder: MessageFolder) =>
+      selectCollection(state, profileId, folder),
+  ],
+  (messages) => [...messages].reverse(),
+);
+
+const selectMessagesById = createSelector([selectInbox, selectSent], (inbox, sent) =>
+  createIdMap([...inbox, ...sent]),
+);
+
+const selectBodiesById = createSelector(
+  [(state: RootState, profileId: string) => selectCollection(state, profileId, 'messageBodies')],
+  (bodies) => createIdMap(bodies),
+);
+
+export function selectMessage(
+  state: RootState,
+  profileId: string,
+  messageId: string,
+): Message | undefined {
+  return selectMessagesById(state, profileId).get(messageId);
+}
+
+export function selectMessageBody(
+  state: RootState,
+  profileId: string,
+  messageId: string,
+): MessageBody | undefined {
+  return selectBodiesById(state, profileId).get(messageId);
+}
+
+export const selectSearchEntries = createSelector(
+  [selectFolderMessages, selectBodiesById],
+  (messages, bodiesById) =>
+    messages.map((message) => getSearchEntry(message, bodiesById.get(message.id))),
+);
+
+export const selectAddressBook = createSelector(
+  [(state: RootState, profileId: string) => selectCollection(state, profileId, 'recipients')],
+  createAddressBook,
+);
+
+/** False on a free eduVULCAN account, without a messages module, and after the enrolment. */
+export function selectCanSendMessages(state: RootState, profileId: string): boolean {
+  const isEnrolled = selectProfile(state, profileId)?.isEnrolled ?? false;
+  return isEnrolled && selectIsResourceAvailable(state, profileId, 'inbox');
+}
