@@ -15,7 +15,13 @@ import { Tag } from '../badges/Tag';
 import { ListRow } from '../lists/ListRow';
 import { Text } from '../text/Text';
 import { GradeBadge } from './GradeBadge';
-import { getGradeTitle, getSubjectName, hasWeight, isChipValue } from './gradeLabels';
+import {
+  formatGradeValue,
+  getGradeTitle,
+  getSubjectName,
+  hasWeight,
+  isChipValue,
+} from './gradeLabels';
 
 const PREVIEW_LINE_COUNT = 2;
 
@@ -45,14 +51,17 @@ export const GradeRow = memo(function GradeRow({
   );
 
   const title = showSubject ? getSubjectName(grade, t) : getGradeTitle(grade, t);
+  const value = formatGradeValue(grade);
   const details = compact([
     showSubject && getGradeTitle(grade, t),
     hasWeight(grade) && t('grades.row.weight', { weight: formatDecimal(grade.weight) }),
     formatRelativeDay(grade.date, today),
     !showSubject && grade.teacher,
   ]);
-  const retakeLabels = earlierAttempts.map(({ value }) => `${t('grades.row.retakeOf')} ${value}`);
-  const labels = [title, grade.value, ...details, ...retakeLabels, isNew && t('common.new')];
+  const retakeLabels = earlierAttempts.map(
+    (attempt) => `${t('grades.row.retakeOf')} ${formatGradeValue(attempt)}`,
+  );
+  const labels = [title, value, ...details, ...retakeLabels, isNew && t('common.new')];
 
   return (
     <ListRow
@@ -64,15 +73,20 @@ export const GradeRow = memo(function GradeRow({
     >
       {!isChipValue(grade) && (
         <Text numberOfLines={showSubject ? PREVIEW_LINE_COUNT : undefined} className="py-0.5">
-          {grade.value}
+          {value}
         </Text>
       )}
       <Text variant="detail">{details.join(' · ')}</Text>
       {earlierAttempts.length > 0 && (
         <View className="mt-1 flex-row flex-wrap items-center gap-1.5">
           <Text variant="detail">{t('grades.row.retakeOf')}</Text>
-          {earlierAttempts.map(({ id, value, numeric }) => (
-            <GradeChip key={id} value={value} numeric={numeric} size="small" />
+          {earlierAttempts.map((attempt) => (
+            <GradeChip
+              key={attempt.id}
+              value={formatGradeValue(attempt)}
+              numeric={attempt.numeric}
+              size="small"
+            />
           ))}
         </View>
       )}

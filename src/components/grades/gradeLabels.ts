@@ -1,13 +1,19 @@
 import type { TFunction } from 'i18next';
 
 import type { Grade } from '../../domain/model';
+import { parseDecimal } from '../../domain/numberInput';
 import type { Period } from '../../domain/period';
 
 /** A longer value, such as `bardzo dobry`, would leave a row no room beside its chip. */
-const MAX_CHIP_VALUE_LENGTH = 7;
+const MAX_CHIP_VALUE_LENGTH = 8;
 
-export function isChipValue({ scale, value }: Grade): boolean {
-  return scale !== 'descriptive' && value.length <= MAX_CHIP_VALUE_LENGTH;
+/** The value as written. A bare number of points gains its maximum, to tell it from a mark. */
+export function formatGradeValue({ value, points }: Grade): string {
+  return points?.maximum && parseDecimal(value) !== null ? `${value}/${points.maximum}` : value;
+}
+
+export function isChipValue(grade: Grade): boolean {
+  return grade.scale !== 'descriptive' && formatGradeValue(grade).length <= MAX_CHIP_VALUE_LENGTH;
 }
 
 /** The category of an ordinary grade; the kind of a proposed or final one. */

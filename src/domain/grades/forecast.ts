@@ -49,6 +49,13 @@ export function estimateGrade(average: number, thresholds = DEFAULT_GRADE_THRESH
   return MIN_GRADE + thresholds.filter((threshold) => roundedAverage >= threshold).length;
 }
 
+/** The next threshold above `average`, or the highest one when none is above it. */
+export function findNextThreshold(average: number, thresholds = DEFAULT_GRADE_THRESHOLDS): number {
+  return (
+    thresholds.find((threshold) => threshold > roundAverage(average)) ?? Math.max(...thresholds)
+  );
+}
+
 /** A report card has whole grades, so a proposed `4+` is a 4. */
 function getWholeValue(grade: Grade): number | null {
   return grade.numeric === null ? null : parseGradeValue(grade.value, { plus: 0, minus: 0 });

@@ -37,3 +37,11 @@ export function joinRetakes(grades: readonly Grade[]): GradeRow[] {
       : (rowsById.get(grade.id) ?? []),
   );
 }
+
+/** The attempts that share a row with the grade `gradeId`, first attempt first. */
+export function listOtherAttempts(rows: readonly GradeRow[], gradeId: string): Grade[] {
+  const attempts = rows
+    .map(({ grade, earlierAttempts }) => [...earlierAttempts, grade])
+    .find((rowAttempts) => rowAttempts.some(({ id }) => id === gradeId));
+  return attempts?.filter(({ id }) => id !== gradeId) ?? [];
+}

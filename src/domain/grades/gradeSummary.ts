@@ -49,7 +49,7 @@ export interface GradeSummary {
   isEmpty: boolean;
 }
 
-function isInPeriod(grade: Grade, period: Period): boolean {
+export function isInPeriod(grade: Grade, period: Period): boolean {
   if (period === 'year') return true;
   return grade.term === period && grade.kind !== 'proposed' && grade.kind !== 'final';
 }

@@ -71,6 +71,17 @@ export function createSimulatorRows(
     }));
 }
 
+export function isValueEdited({ valueText, original }: SimulatorRow): boolean {
+  return valueText !== original?.value;
+}
+
+export function isWeightEdited(
+  { weightText, original }: SimulatorRow,
+  options = DEFAULT_AVERAGE_OPTIONS,
+): boolean {
+  return !original || weightText !== String(toWeightedGrade(original, options).weight);
+}
+
 /** An unedited field keeps the journal's number, even one out of range such as `6+`. */
 function acceptUnedited(value: number | null, isUnedited: boolean): ParsedInput | null {
   return isUnedited && value !== null ? { value, error: null } : null;
@@ -82,13 +93,14 @@ export function evaluateSimulation(
 ): Simulation {
   const grades: WeightedGrade[] = [];
   const errors: SimulatorRowErrors[] = [];
-  for (const { valueText, weightText, original } of rows) {
+  for (const row of rows) {
+    const { valueText, weightText, original } = row;
     const initial = original && toWeightedGrade(original, options);
     const value =
-      acceptUnedited(initial?.numeric ?? null, valueText === original?.value) ??
+      acceptUnedited(initial?.numeric ?? null, !isValueEdited(row)) ??
       parseGradeInput(valueText, options.modifiers);
     const weight =
-      acceptUnedited(initial?.weight ?? null, weightText === String(initial?.weight)) ??
+      acceptUnedited(initial?.weight ?? null, !isWeightEdited(row, options)) ??
       parseWeightInput(weightText);
 
     errors.push({ value: value.error, weight: weight.error });

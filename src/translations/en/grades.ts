@@ -10,6 +10,7 @@ export const grades = {
     final: 'Final grade',
   },
   captions: {
+    descriptive: '(descriptive)',
     proposed: 'Proposed {{value}}',
     final: 'Final {{value}}',
     term: 'Term {{term}}: {{value}}',
@@ -63,11 +64,7 @@ export const grades = {
     applied: 'Averages recalculated',
     saveFailed: 'Couldn’t save this change. Free up some storage and try again.',
   },
-  schoolYear: {
-    title: 'School year',
-    archived: 'These are the stored grades of {{year}}.',
-    showCurrent: 'This year',
-  },
+  schoolYear: 'School year',
   subject: {
     simulate: 'Simulate',
     summaryGrades: 'Proposed and final',
@@ -77,7 +74,7 @@ export const grades = {
   },
   detail: {
     title: 'Grade',
-    category: 'Category',
+    openGrades: 'Show all grades',
     weight: 'Weight',
     date: 'Date',
     teacher: 'Teacher',
@@ -114,7 +111,6 @@ export const grades = {
     addGrade: 'Add grade',
     previousValue: 'was {{value}}',
     previousWeight: 'weight was {{weight}}',
-    noRows: 'Add a grade to see what the average would be.',
     notSaved: 'Nothing here is saved to the e-journal.',
   },
   target: {
@@ -149,7 +145,6 @@ export const grades = {
   },
   reportCard: {
     title: 'Report-card forecast',
-    link: 'Annual grades and honours',
     estimatedAverage: 'Estimated average',
     finalAverage: 'Report-card average',
     estimateNotice: 'This is an estimate. Teachers set the annual grades.',

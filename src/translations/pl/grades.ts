@@ -13,6 +13,7 @@ export const grades: PolishTranslation<typeof english> = {
     final: 'Ocena roczna',
   },
   captions: {
+    descriptive: '(opisowa)',
     proposed: 'Proponowana {{value}}',
     final: 'Końcowa {{value}}',
     term: 'Sem. {{term}}: {{value}}',
@@ -66,11 +67,7 @@ export const grades: PolishTranslation<typeof english> = {
     applied: 'Przeliczono średnie',
     saveFailed: 'Nie udało się zapisać zmiany. Zwolnij trochę miejsca i spróbuj ponownie.',
   },
-  schoolYear: {
-    title: 'Rok szkolny',
-    archived: 'To zapisane oceny z roku {{year}}.',
-    showCurrent: 'Bieżący rok',
-  },
+  schoolYear: 'Rok szkolny',
   subject: {
     simulate: 'Symuluj',
     summaryGrades: 'Proponowane i końcowe',
@@ -80,7 +77,7 @@ export const grades: PolishTranslation<typeof english> = {
   },
   detail: {
     title: 'Ocena',
-    category: 'Kategoria',
+    openGrades: 'Pokaż wszystkie oceny',
     weight: 'Waga',
     date: 'Data',
     teacher: 'Nauczyciel',
@@ -117,7 +114,6 @@ export const grades: PolishTranslation<typeof english> = {
     addGrade: 'Dodaj ocenę',
     previousValue: 'było {{value}}',
     previousWeight: 'była waga {{weight}}',
-    noRows: 'Dodaj ocenę, aby zobaczyć, jaka byłaby średnia.',
     notSaved: 'Te zmiany nie trafiają do e-dziennika.',
   },
   target: {
@@ -154,7 +150,6 @@ export const grades: PolishTranslation<typeof english> = {
   },
   reportCard: {
     title: 'Prognoza świadectwa',
-    link: 'Oceny roczne i czerwony pasek',
     estimatedAverage: 'Szacowana średnia',
     finalAverage: 'Średnia na świadectwie',
     estimateNotice: 'To tylko szacunek. Oceny roczne wystawiają nauczyciele.',
