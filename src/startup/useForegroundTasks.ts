@@ -2,6 +2,7 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
+import { startWidgetUpdates } from '../services/background/widgetUpdates';
 import type { Services } from '../services/createServices';
 import { selectProfiles } from '../store/accounts/accountSelectors';
 import { useAppSelector } from '../store/hooks';
@@ -29,6 +30,8 @@ export function useForegroundTasks(services: Services): void {
   useEffect(() => void runLaunchTasks(services), [services]);
 
   useEffect(() => sharing.startListening(), [sharing]);
+
+  useEffect(() => startWidgetUpdates(services), [services]);
 
   useEffect(() => {
     // The system can deny background work; the foreground timer still runs.

@@ -2,7 +2,7 @@ import { createSlice, nanoid, original, type PayloadAction } from '@reduxjs/tool
 import { millisecondsInDay } from 'date-fns/constants';
 import { isEqual } from 'es-toolkit';
 
-import type { Change, ChangeKind, DetectedChange } from '../../domain/model';
+import type { Change, ChangeKind, DetectedChange, Timestamp } from '../../domain/model';
 import { profileRemoved } from '../accounts/accountsSlice';
 
 export const CHANGE_RETENTION_MS = 30 * millisecondsInDay;
@@ -25,7 +25,7 @@ export interface SeenChanges {
 
 const initialState: ChangesState = { items: [] };
 
-function getRecordKey({ profileId, summary, recordId }: Change): string {
+export function getRecordKey({ profileId, summary, recordId }: Change): string {
   return `${profileId} ${summary.kind} ${recordId}`;
 }
 
@@ -76,9 +76,19 @@ export const changesSlice = createSlice({
         if (isMatch) item.isSeen = true;
       }
     },
-    changesNotified(state, { payload: changeIds }: PayloadAction<string[]>) {
+    /** Marks the changes of every profile that were detected until the given time. */
+    allChangesSeen(state, { payload: seenAt }: PayloadAction<Timestamp>) {
       for (const item of state.items) {
-        if (changeIds.includes(item.id)) item.isNotified = true;
+        if (item.detectedAt <= seenAt) item.isSeen = true;
+      }
+    },
+    notifiedFlagsSet(
+      state,
+      { payload }: PayloadAction<{ changeIds: string[]; isNotified: boolean }>,
+    ) {
+      const changeIds = new Set(payload.changeIds);
+      for (const item of state.items) {
+        if (changeIds.has(item.id)) item.isNotified = payload.isNotified;
       }
     },
   },
@@ -89,4 +99,5 @@ export const changesSlice = createSlice({
   },
 });
 
-export const { changesDetected, changesSeen, changesNotified } = changesSlice.actions;
+export const { changesDetected, changesSeen, allChangesSeen, notifiedFlagsSet } =
+  changesSlice.actions;

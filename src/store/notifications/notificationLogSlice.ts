@@ -2,30 +2,32 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { DateString, Timestamp } from '../../domain/model';
 import type { BrowserLink } from '../../platform/cloud/cloudBackend';
-import { profileRemoved } from '../accounts/accountsSlice';
+import { accountSaved, profileRemoved } from '../accounts/accountsSlice';
 import { sharedDataDeleted } from '../agenda/ownEventsSlice';
 
-export interface ProfileNotificationLog {
-  /** The `lastSyncAt` that the "not synced" notification was sent for. */
-  staleSyncAt?: Timestamp;
-  /** The day of the latest lucky number that was notified. */
-  luckyNumberDate?: DateString;
+/** What has been notified for a profile, apart from its changes. */
+export interface ProfileLog {
+  isReloginNotified?: boolean;
+  /** The time of the last sync, as of the "not synced" notification. */
+  staleSyncAt?: Timestamp | null;
+  /** The day of the last handled lucky number. Absent before the first load of the resource. */
+  luckyNumberDate?: DateString | null;
 }
 
 export interface NotificationLogState {
   isPromptAnswered: boolean;
-  /** The accounts that need a login and have been notified. */
-  reloginAccountIds: string[];
-  profiles: Record<string, ProfileNotificationLog>;
+  profileLogs: Record<string, ProfileLog>;
   /** The links as the server last reported them, oldest first. */
   browserLinks: BrowserLink[];
+  /** True until the server confirms that it ended every link. */
+  isUnlinkPending: boolean;
 }
 
 const initialState: NotificationLogState = {
   isPromptAnswered: false,
-  reloginAccountIds: [],
-  profiles: {},
+  profileLogs: {},
   browserLinks: [],
+  isUnlinkPending: false,
 };
 
 export const notificationLogSlice = createSlice({
@@ -35,31 +37,44 @@ export const notificationLogSlice = createSlice({
     promptAnswered(state) {
       state.isPromptAnswered = true;
     },
-    reloginNotified(state, { payload: accountId }: PayloadAction<string>) {
-      state.reloginAccountIds.push(accountId);
-    },
-    profilesNotified(
+    profileLogsUpdated(
       state,
-      { payload }: PayloadAction<{ profileIds: string[]; entry: ProfileNotificationLog }>,
+      { payload }: PayloadAction<{ profileIds: string[]; fields: ProfileLog }>,
     ) {
       for (const profileId of payload.profileIds) {
-        state.profiles[profileId] = { ...state.profiles[profileId], ...payload.entry };
+        state.profileLogs[profileId] = { ...state.profileLogs[profileId], ...payload.fields };
       }
     },
     browserLinksReplaced(state, { payload: links }: PayloadAction<BrowserLink[]>) {
       state.browserLinks = links;
     },
+    unlinkAllRequested(state) {
+      state.browserLinks = [];
+      state.isUnlinkPending = true;
+    },
+    unlinkAllConfirmed(state) {
+      state.isUnlinkPending = false;
+    },
   },
   extraReducers: (builder) => {
     builder
+      .addCase(accountSaved, (state, { payload }) => {
+        for (const { id } of payload.profiles) delete state.profileLogs[id]?.isReloginNotified;
+      })
       .addCase(profileRemoved, (state, { payload: profileId }) => {
-        delete state.profiles[profileId];
+        delete state.profileLogs[profileId];
       })
       .addCase(sharedDataDeleted, (state) => {
         state.browserLinks = [];
+        state.isUnlinkPending = false;
       });
   },
 });
 
-export const { promptAnswered, reloginNotified, profilesNotified, browserLinksReplaced } =
-  notificationLogSlice.actions;
+export const {
+  promptAnswered,
+  profileLogsUpdated,
+  browserLinksReplaced,
+  unlinkAllRequested,
+  unlinkAllConfirmed,
+} = notificationLogSlice.actions;

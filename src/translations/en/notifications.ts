@@ -1,1 +1,126 @@
-export const notifications = {};
+export const notifications = {
+  channels: {
+    audible: 'E-journal updates',
+    silent: 'During night silence',
+  },
+  changes: {
+    newGrade: {
+      normal: 'New grade',
+      semesterProposed: 'Proposed term grade',
+      semester: 'Term grade',
+      proposed: 'Proposed final grade',
+      final: 'Final grade',
+    },
+    changedGrade: {
+      normal: 'Grade changed',
+      semesterProposed: 'Proposed term grade changed',
+      semester: 'Term grade changed',
+      proposed: 'Proposed final grade changed',
+      final: 'Final grade changed',
+    },
+    newMessage: 'New message',
+    newEvent: {
+      test: 'New test',
+      quiz: 'New quiz',
+      homework: 'New homework',
+      task: 'New task',
+      other: 'New event',
+    },
+    changedEvent: {
+      test: 'Test changed',
+      quiz: 'Quiz changed',
+      homework: 'Homework changed',
+      task: 'Task changed',
+      other: 'Event changed',
+    },
+    newNote: {
+      positive: 'Positive comment',
+      negative: 'Negative comment',
+      neutral: 'New comment',
+    },
+    changedNote: 'Comment changed',
+    lesson: {
+      normal: 'Lesson back as planned',
+      cancelled: 'Lesson cancelled',
+      substitute: 'Substitution',
+      shifted: 'Lesson moved',
+    },
+    room: 'room: {{room}}',
+    absence: {
+      absent: 'Absence',
+      late: 'Late arrival',
+      excused: 'Excused absence',
+    },
+  },
+  summaries: {
+    grade_one: '{{count}} grade update',
+    grade_other: '{{count}} grade updates',
+    message_one: '{{count}} new message',
+    message_other: '{{count}} new messages',
+    event_one: '{{count}} agenda update',
+    event_other: '{{count}} agenda updates',
+    note_one: '{{count}} comment',
+    note_other: '{{count}} comments',
+    lesson_one: '{{count}} timetable change',
+    lesson_other: '{{count}} timetable changes',
+    absence_one: '{{count}} attendance update',
+    absence_other: '{{count}} attendance updates',
+    remainder: 'and {{remainingCount}} more',
+  },
+  relogin: {
+    title: 'Sign in again',
+    body: 'The e-journal refused the saved login. Nothing new will arrive until you sign in.',
+  },
+  staleSync: {
+    title: 'Not synced for 3 days',
+    body: 'You may be missing grades and messages. Open Kajet to check.',
+  },
+  luckyNumber: {
+    today: 'Today’s lucky number: {{number}}',
+    tomorrow: 'Tomorrow’s lucky number: {{number}}',
+    later: 'Lucky number for {{date}}: {{number}}',
+    studentMatch: 'That’s your number, {{name}}!',
+    parentMatch: 'That’s {{name}}’s number!',
+  },
+  prompt: {
+    title: 'Don’t miss anything',
+    message:
+      'Kajet checks the e-journal in the background and can tell you what changed. You choose what it tells you in Settings.',
+    grades: 'New grades and messages',
+    lessons: 'Cancelled lessons and new tests',
+    night: 'No sound at night',
+    allow: 'Turn on notifications',
+    decline: 'Not now',
+  },
+  permission: {
+    denied: 'Notifications are blocked in your phone’s settings.',
+    undetermined: 'Notifications aren’t turned on yet.',
+    openSettings: 'Open system settings',
+  },
+  settings: {
+    title: 'What to notify',
+    footnote:
+      'These switches apply to every profile and to linked computers. What’s new still lists everything.',
+    kinds: {
+      grade: { title: 'Grades', detail: 'New and changed grades' },
+      message: { title: 'Messages', detail: 'New messages in the inbox' },
+      event: { title: 'Tests and homework', detail: 'Also events shared by the class' },
+      note: { title: 'Comments', detail: 'Teachers’ praise and remarks' },
+      lesson: { title: 'Timetable changes', detail: 'Cancellations and substitutions' },
+      absence: { title: 'Absences', detail: 'Also late arrivals and excuses' },
+    },
+  },
+  whatsNew: {
+    title: 'What’s new',
+    subtitle: 'The last 30 days',
+    emptyTitle: 'Nothing new',
+    emptyMessage: 'New grades, messages and timetable changes will show up here.',
+  },
+  widget: {
+    noProfile: { title: 'No profile yet', message: 'Tap to add your e-journal.' },
+    noData: { title: 'No timetable yet', message: 'Tap to open Kajet and sync.' },
+    noLessons: { title: 'No upcoming lessons', message: 'Tap to open the timetable.' },
+    unavailable: { title: 'Timetable not available', message: 'Tap for details.' },
+    unreadable: { title: 'Couldn’t read the timetable', message: 'Tap to open Kajet.' },
+  },
+};

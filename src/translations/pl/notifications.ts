@@ -1,4 +1,141 @@
 import type { notifications as english } from '../en/notifications';
 import type { PolishTranslation } from '../polishTranslation';
 
-export const notifications: PolishTranslation<typeof english> = {};
+export const notifications: PolishTranslation<typeof english> = {
+  channels: {
+    audible: 'Nowości z e-dziennika',
+    silent: 'Podczas ciszy nocnej',
+  },
+  changes: {
+    newGrade: {
+      normal: 'Nowa ocena',
+      semesterProposed: 'Proponowana ocena śródroczna',
+      semester: 'Ocena śródroczna',
+      proposed: 'Proponowana ocena roczna',
+      final: 'Ocena roczna',
+    },
+    changedGrade: {
+      normal: 'Zmiana oceny',
+      semesterProposed: 'Zmiana proponowanej oceny śródrocznej',
+      semester: 'Zmiana oceny śródrocznej',
+      proposed: 'Zmiana proponowanej oceny rocznej',
+      final: 'Zmiana oceny rocznej',
+    },
+    newMessage: 'Nowa wiadomość',
+    newEvent: {
+      test: 'Nowy sprawdzian',
+      quiz: 'Nowa kartkówka',
+      homework: 'Nowa praca domowa',
+      task: 'Nowe zadanie',
+      other: 'Nowe wydarzenie',
+    },
+    changedEvent: {
+      test: 'Zmieniono sprawdzian',
+      quiz: 'Zmieniono kartkówkę',
+      homework: 'Zmieniono pracę domową',
+      task: 'Zmieniono zadanie',
+      other: 'Zmieniono wydarzenie',
+    },
+    newNote: {
+      positive: 'Pochwała',
+      negative: 'Uwaga negatywna',
+      neutral: 'Nowa uwaga',
+    },
+    changedNote: 'Zmieniono uwagę',
+    lesson: {
+      normal: 'Lekcja znów zgodnie z planem',
+      cancelled: 'Lekcja odwołana',
+      substitute: 'Zastępstwo',
+      shifted: 'Lekcja przeniesiona',
+    },
+    room: 'sala: {{room}}',
+    absence: {
+      absent: 'Nieobecność',
+      late: 'Spóźnienie',
+      excused: 'Nieobecność usprawiedliwiona',
+    },
+  },
+  summaries: {
+    grade_one: '{{count}} zmiana w ocenach',
+    grade_few: '{{count}} zmiany w ocenach',
+    grade_many: '{{count}} zmian w ocenach',
+    grade_other: '{{count}} zmiany w ocenach',
+    message_one: '{{count}} nowa wiadomość',
+    message_few: '{{count}} nowe wiadomości',
+    message_many: '{{count}} nowych wiadomości',
+    message_other: '{{count}} nowej wiadomości',
+    event_one: '{{count}} zmiana w terminarzu',
+    event_few: '{{count}} zmiany w terminarzu',
+    event_many: '{{count}} zmian w terminarzu',
+    event_other: '{{count}} zmiany w terminarzu',
+    note_one: '{{count}} uwaga',
+    note_few: '{{count}} uwagi',
+    note_many: '{{count}} uwag',
+    note_other: '{{count}} uwagi',
+    lesson_one: '{{count}} zmiana w planie',
+    lesson_few: '{{count}} zmiany w planie',
+    lesson_many: '{{count}} zmian w planie',
+    lesson_other: '{{count}} zmiany w planie',
+    absence_one: '{{count}} zmiana we frekwencji',
+    absence_few: '{{count}} zmiany we frekwencji',
+    absence_many: '{{count}} zmian we frekwencji',
+    absence_other: '{{count}} zmiany we frekwencji',
+    remainder: 'i jeszcze {{remainingCount}}',
+  },
+  relogin: {
+    title: 'Zaloguj się ponownie',
+    body: 'E-dziennik odrzucił zapisane dane logowania. Dopóki się nie zalogujesz, nie pojawi się nic nowego.',
+  },
+  staleSync: {
+    title: 'Brak synchronizacji od 3 dni',
+    body: 'Mogą Cię omijać oceny i wiadomości. Otwórz Kajet, aby to sprawdzić.',
+  },
+  luckyNumber: {
+    today: 'Szczęśliwy numerek na dziś: {{number}}',
+    tomorrow: 'Szczęśliwy numerek na jutro: {{number}}',
+    later: 'Szczęśliwy numerek na {{date}}: {{number}}',
+    studentMatch: '{{name}}, to Twój numer!',
+    parentMatch: 'Ten numer w dzienniku ma {{name}}!',
+  },
+  prompt: {
+    title: 'Niczego nie przegap',
+    message:
+      'Kajet sprawdza e-dziennik w tle i może dać Ci znać, co się zmieniło. Rodzaje powiadomień wybierzesz w Ustawieniach.',
+    grades: 'Nowe oceny i wiadomości',
+    lessons: 'Odwołane lekcje i nowe sprawdziany',
+    night: 'W nocy bez dźwięku',
+    allow: 'Włącz powiadomienia',
+    decline: 'Nie teraz',
+  },
+  permission: {
+    denied: 'Powiadomienia są zablokowane w ustawieniach telefonu.',
+    undetermined: 'Powiadomienia nie są jeszcze włączone.',
+    openSettings: 'Otwórz ustawienia systemu',
+  },
+  settings: {
+    title: 'O czym powiadamiać',
+    footnote:
+      'Te ustawienia dotyczą wszystkich profili i połączonych komputerów. Ekran „Co nowego” nadal pokazuje wszystko.',
+    kinds: {
+      grade: { title: 'Oceny', detail: 'Nowe i zmienione oceny' },
+      message: { title: 'Wiadomości', detail: 'Nowe wiadomości w skrzynce' },
+      event: { title: 'Sprawdziany i prace domowe', detail: 'Także wydarzenia od klasy' },
+      note: { title: 'Uwagi', detail: 'Uwagi i pochwały nauczycieli' },
+      lesson: { title: 'Zmiany w planie', detail: 'Odwołane lekcje i zastępstwa' },
+      absence: { title: 'Nieobecności', detail: 'Także spóźnienia i usprawiedliwienia' },
+    },
+  },
+  whatsNew: {
+    title: 'Co nowego',
+    subtitle: 'Ostatnie 30 dni',
+    emptyTitle: 'Nic nowego',
+    emptyMessage: 'Tutaj pojawią się nowe oceny, wiadomości i zmiany w planie.',
+  },
+  widget: {
+    noProfile: { title: 'Brak profilu', message: 'Dotknij, aby dodać e-dziennik.' },
+    noData: { title: 'Nie ma jeszcze planu', message: 'Dotknij, aby go pobrać.' },
+    noLessons: { title: 'Brak najbliższych lekcji', message: 'Dotknij, aby otworzyć plan.' },
+    unavailable: { title: 'Plan jest niedostępny', message: 'Dotknij, aby zobaczyć szczegóły.' },
+    unreadable: { title: 'Nie udało się odczytać planu', message: 'Dotknij, aby otworzyć Kajet.' },
+  },
+};
