@@ -1,0 +1,70 @@
+import type { FakeJournals } from '../../dev/journals/fakeJournals';
+import type { Fault } from '../../dev/journals/faults';
+import { LIBRUS_LOGINS } from '../../dev/journals/librus/testLogins';
+import { VULCAN_LOGINS } from '../../dev/journals/vulcan/testLogins';
+import type { MessageFolder } from '../../src/domain/model';
+import { createTestPhone, type TestPhone } from './testPhone';
+
+export const LIBRUS_MAILBOX = {
+  name: 'LIBRUS',
+  login: LIBRUS_LOGINS.parent,
+  sendUrlPattern: /\/api\/messages(\/reply)?$/,
+  sentListUrlPattern: /outbox\/messages\?/,
+  downloadUrlPattern: /sandbox\.librus\.pl/,
+  getStudent: ({ librus }: FakeJournals) => librus.getStudent('zofia'),
+  /** Counts the requests that mark a message as read. In LIBRUS, that is the body request. */
+  getOpenCount: ({ librus }: FakeJournals) => librus.counters.messageBodyRequests,
+  getDownloadCount: ({ librus }: FakeJournals) => librus.counters.downloads,
+};
+
+export const VULCAN_MAILBOX: typeof LIBRUS_MAILBOX = {
+  name: 'VULCAN',
+  login: VULCAN_LOGINS.paidParent,
+  sendUrlPattern: /mobile\/messages$/,
+  sentListUrlPattern: /messages\/sent\//,
+  downloadUrlPattern: /pliki\.szkola\.example/,
+  getStudent: ({ vulcan }: FakeJournals) => vulcan.getStudent('lena'),
+  getOpenCount: ({ vulcan }: FakeJournals) => vulcan.counters.markReadCount,
+  getDownloadCount: ({ vulcan }: FakeJournals) => vulcan.counters.downloadCount,
+};
+
+export const MAILBOX_SYSTEMS = [LIBRUS_MAILBOX, VULCAN_MAILBOX];
+
+export const UNREAD_MESSAGE = {
+  senderName: 'Łucja Żółkiewska',
+  subject: 'Próba chóru',
+  html: '<p>Dzień dobry,</p><p>próba odbędzie się w środę w auli. Proszę przynieść nuty i śpiewnik.</p>',
+  fileNames: ['Nuty.pdf'],
+};
+
+export function findMessage(
+  phone: TestPhone,
+  profileId: string,
+  folder: MessageFolder,
+  subject: string,
+) {
+  const message = phone.getRecords(profileId, folder).find((item) => item.subject === subject);
+  if (!message) throw new Error(`The folder ${folder} has no message with subject "${subject}"`);
+  return message;
+}
+
+/** A synced phone whose inbox has the demo messages and `UNREAD_MESSAGE` with `overrides`. */
+export async function createMailboxPhone(
+  system: typeof LIBRUS_MAILBOX,
+  overrides: Partial<typeof UNREAD_MESSAGE> = {},
+) {
+  const phone = await createTestPhone();
+  const student = system.getStudent(phone.journals);
+  student.addMessage({ ...UNREAD_MESSAGE, ...overrides });
+  const [profileId] = await phone.signIn(system.login);
+  const messageId = findMessage(phone, profileId, 'inbox', UNREAD_MESSAGE.subject).id;
+  return { phone, student, profileId, messageId };
+}
+
+export function addFault({ journals }: TestPhone, urlPattern: RegExp, fault: Fault): void {
+  journals.network.faultRules.push({ urlPattern, fault });
+}
+
+export function clearFaults({ journals }: TestPhone): void {
+  journals.network.faultRules.length = 0;
+}
