@@ -5,10 +5,11 @@ import {
   findUnexcusedAbsences,
   groupAttendanceByDate,
   summarizeAttendanceBySubject,
+  type SubjectAttendance,
 } from '../../domain/attendance/attendanceSummary';
 import { filterByPeriod, type Period } from '../../domain/period';
-import { selectSchoolYear } from '../accounts/accountSelectors';
-import { selectCollection } from '../journal/journalSelectors';
+import { selectProfile, selectSchoolYear } from '../accounts/accountSelectors';
+import { selectCollection, selectIsResourceAvailable } from '../journal/journalSelectors';
 import type { RootState } from '../rootReducer';
 
 const selectAttendanceEntries = createSelector(
@@ -43,4 +44,26 @@ export const selectUnexcusedAbsences = createSelector(
 /** This school year's attendance from 0 to 100, unrounded; null when no entry counts. */
 export function selectAttendancePercentage(state: RootState, profileId: string): number | null {
   return selectAttendanceTotals(state, profileId, 'year').percentage;
+}
+
+export function selectSubjectAttendance(
+  state: RootState,
+  profileId: string,
+  period: Period,
+  subject: string,
+): SubjectAttendance | undefined {
+  return selectAttendanceBySubject(state, profileId, period).find(
+    (summary) => summary.subject === subject,
+  );
+}
+
+/** True for a parent who can send messages. */
+export function selectCanRequestExcuse(state: RootState, profileId: string): boolean {
+  const profile = selectProfile(state, profileId);
+  return (
+    profile?.role === 'parent' &&
+    profile.isEnrolled &&
+    selectIsResourceAvailable(state, profileId, 'inbox') &&
+    selectIsResourceAvailable(state, profileId, 'recipients')
+  );
 }

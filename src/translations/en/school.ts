@@ -1,1 +1,80 @@
-export const school = {};
+export const school = {
+  more: {
+    overview: 'Overview',
+    school: 'School',
+    app: 'App',
+    unavailable: 'Not available',
+  },
+  attendance: {
+    title: 'Attendance',
+    period: 'Period',
+    schoolYear: 'School year',
+    views: { label: 'View', date: 'By date', subject: 'By subject' },
+    types: {
+      present: 'Present',
+      late: 'Late',
+      excused: 'Excused',
+      absent: 'Absent',
+      other: 'Other',
+    },
+    totals: {
+      present: 'Present',
+      late: 'Late',
+      excused: 'Excused',
+      absent: 'Absent',
+    },
+    lessonCount_one: '{{count}} lesson',
+    lessonCount_other: '{{count}} lessons',
+    noSubject: 'No subject',
+    emptyTitle: 'No attendance yet',
+    emptyMessage: 'Entries show up here once teachers take the register.',
+    absences: 'Absences and late arrivals',
+    noAbsencesTitle: 'No absences',
+    noAbsencesMessage: 'No lesson of this subject was missed in this period.',
+    unexcusedCount_one: '{{count}} unexcused absence',
+    unexcusedCount_other: '{{count}} unexcused absences',
+    askToExcuse: 'Ask to excuse',
+    explanation: {
+      title: 'How the percentage is counted',
+      summary: 'Late counts as present, excused as absent.',
+      attended: 'Counted as present',
+      missed: 'Counted as absent',
+      leftOut: 'Left out',
+      formula:
+        'Attendance is present ÷ (present + absent). Late counts as present, and excused as absent. Other entries, such as a release, count as the e-journal marks them, or are left out.',
+      limit:
+        'Missing more than half of a subject’s lessons, even when excused, brings a risk of not being classified. The school decides.',
+    },
+    margin: {
+      belowLimit_one: '{{count}} missed lesson away from the 50% limit',
+      belowLimit_other: '{{count}} missed lessons away from the 50% limit',
+      atLimit: 'At the 50% limit: one more absence risks not being classified',
+      pastLimit: 'Past the 50% limit: risk of not being classified',
+    },
+  },
+  comments: {
+    title: 'Comments',
+    categories: { positive: 'Positive', negative: 'Negative', neutral: 'Neutral' },
+    emptyTitle: 'No comments',
+    emptyMessage: 'Praise and remarks from teachers will show up here.',
+  },
+  announcements: {
+    title: 'Announcements',
+    validUntil: 'valid until {{date}}',
+    emptyTitle: 'No announcements',
+    emptyMessage: 'Notices from the school will show up here.',
+  },
+  calendar: {
+    title: 'Export to calendar',
+    detail: 'Timetable and agenda as an .ics file',
+    message:
+      'The file has the downloaded lessons and the agenda, from this week on. It is a copy: export again after a change.',
+    lessons: 'Timetable',
+    events: 'Agenda',
+    eventCount_one: '{{count}} event',
+    eventCount_other: '{{count}} events',
+    share: 'Share the file',
+    nothingToExport: 'There are no lessons or events to export.',
+    failed: 'Couldn’t share the file. Check the free space on this phone and try again.',
+  },
+};

@@ -1,4 +1,91 @@
 import type { school as english } from '../en/school';
 import type { PolishTranslation } from '../polishTranslation';
 
-export const school: PolishTranslation<typeof english> = {};
+export const school: PolishTranslation<typeof english> = {
+  more: {
+    overview: 'Przegląd',
+    school: 'Szkoła',
+    app: 'Aplikacja',
+    unavailable: 'Niedostępne',
+  },
+  attendance: {
+    title: 'Frekwencja',
+    period: 'Okres',
+    schoolYear: 'Rok szkolny',
+    views: { label: 'Widok', date: 'Dni', subject: 'Przedmioty' },
+    types: {
+      present: 'Obecność',
+      late: 'Spóźnienie',
+      excused: 'Usprawiedliwiona',
+      absent: 'Nieobecność',
+      other: 'Inne',
+    },
+    totals: {
+      present: 'Obecności',
+      late: 'Spóźnienia',
+      excused: 'Uspr.',
+      absent: 'Nieuspr.',
+    },
+    lessonCount_one: '{{count}} lekcja',
+    lessonCount_few: '{{count}} lekcje',
+    lessonCount_many: '{{count}} lekcji',
+    lessonCount_other: '{{count}} lekcji',
+    noSubject: 'Bez przedmiotu',
+    emptyTitle: 'Brak wpisów frekwencji',
+    emptyMessage: 'Pojawią się tutaj, gdy nauczyciele sprawdzą obecność.',
+    absences: 'Nieobecności i spóźnienia',
+    noAbsencesTitle: 'Brak nieobecności',
+    noAbsencesMessage: 'W tym okresie nie opuszczono żadnej lekcji tego przedmiotu.',
+    unexcusedCount_one: '{{count}} nieusprawiedliwiona nieobecność',
+    unexcusedCount_few: '{{count}} nieusprawiedliwione nieobecności',
+    unexcusedCount_many: '{{count}} nieusprawiedliwionych nieobecności',
+    unexcusedCount_other: '{{count}} nieusprawiedliwionej nieobecności',
+    askToExcuse: 'Poproś o usprawiedliwienie',
+    explanation: {
+      title: 'Jak liczymy frekwencję',
+      summary: 'Spóźnienie to obecność. Usprawiedliwiona nieobecność też obniża wynik.',
+      attended: 'Liczone jako obecność',
+      missed: 'Liczone jako nieobecność',
+      leftOut: 'Pominięte',
+      formula:
+        'Frekwencja to obecności ÷ (obecności + nieobecności). Spóźnienie liczy się jako obecność, a nieobecność usprawiedliwiona jako nieobecność. Pozostałe wpisy, np. zwolnienia, liczymy tak, jak oznacza je e-dziennik, albo pomijamy.',
+      limit:
+        'Opuszczenie ponad połowy lekcji przedmiotu, nawet z usprawiedliwieniem, grozi nieklasyfikowaniem. Decyduje o tym szkoła.',
+    },
+    margin: {
+      belowLimit_one: 'Do progu 50% została {{count}} nieobecność',
+      belowLimit_few: 'Do progu 50% zostały {{count}} nieobecności',
+      belowLimit_many: 'Do progu 50% zostało {{count}} nieobecności',
+      belowLimit_other: 'Do progu 50% zostało {{count}} nieobecności',
+      atLimit: 'Na progu 50%: kolejna nieobecność grozi nieklasyfikowaniem',
+      pastLimit: 'Próg 50% przekroczony: ryzyko nieklasyfikowania',
+    },
+  },
+  comments: {
+    title: 'Uwagi',
+    categories: { positive: 'Pozytywna', negative: 'Negatywna', neutral: 'Neutralna' },
+    emptyTitle: 'Brak uwag',
+    emptyMessage: 'Tu pojawią się pochwały i uwagi od nauczycieli.',
+  },
+  announcements: {
+    title: 'Ogłoszenia',
+    validUntil: 'ważne do {{date}}',
+    emptyTitle: 'Brak ogłoszeń',
+    emptyMessage: 'Tu pojawią się ogłoszenia szkoły.',
+  },
+  calendar: {
+    title: 'Eksport do kalendarza',
+    detail: 'Plan lekcji i terminarz w pliku .ics',
+    message:
+      'Plik zawiera pobrane lekcje i terminarz od tego tygodnia. To kopia: po zmianach wyeksportuj go ponownie.',
+    lessons: 'Plan lekcji',
+    events: 'Terminarz',
+    eventCount_one: '{{count}} wydarzenie',
+    eventCount_few: '{{count}} wydarzenia',
+    eventCount_many: '{{count}} wydarzeń',
+    eventCount_other: '{{count}} wydarzenia',
+    share: 'Udostępnij plik',
+    nothingToExport: 'Nie ma lekcji ani wydarzeń do wyeksportowania.',
+    failed: 'Nie udało się udostępnić pliku. Sprawdź wolne miejsce w telefonie i spróbuj ponownie.',
+  },
+};

@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import { compact } from 'es-toolkit';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import { ProgressBar, SubjectTile, Text } from '../../components';
+import { getAttendanceLevel } from '../../components/attendance/attendanceAppearance';
+import { describeMargin } from '../../components/attendance/attendanceLabels';
+import type { SubjectAttendance } from '../../domain/attendance/attendanceSummary';
+import { useFormatters } from '../../translations/useFormatters';
+
+const LEVEL_COLORS = { normal: 'success', low: 'warning', critical: 'accent' } as const;
+
+export function SubjectAttendanceRow({ summary }: { summary: SubjectAttendance }) {
+  const { t } = useTranslation();
+  const { formatPercent } = useFormatters();
+  const navigation = useNavigation();
+  const { subject, percentage, margin } = summary;
+  const title = subject ?? t('school.attendance.noSubject');
+  const level = getAttendanceLevel(percentage);
+  const marginText = margin && level !== 'normal' ? describeMargin(margin, t) : null;
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={compact([title, formatPercent(percentage), marginText]).join(', ')}
+      disabled={subject === null}
+      onPress={() => subject !== null && navigation.navigate('SubjectAttendance', { subject })}
+      className="flex-row items-center gap-3 px-4 py-3 active:opacity-60"
+    >
+      <SubjectTile subject={title} />
+      <View className="flex-1 gap-1.5">
+        <View className="flex-row gap-3">
+          <Text variant="rowTitle" className="flex-1">
+            {title}
+          </Text>
+          <Text variant="rowTitle" isTabular className="font-bold">
+            {formatPercent(percentage)}
+          </Text>
+        </View>
+        <View aria-hidden>
+          <ProgressBar
+            label={title}
+            progress={(percentage ?? 0) / 100}
+            color={LEVEL_COLORS[level]}
+          />
+        </View>
+        {marginText !== null && (
+          <Text variant="detail" className={level === 'low' ? 'text-warning' : 'text-accent'}>
+            {marginText}
+          </Text>
+        )}
+      </View>
+    </Pressable>
+  );
+}

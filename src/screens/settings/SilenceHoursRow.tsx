@@ -1,0 +1,87 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button, FieldMessage, PickerField, SettingsRow, Sheet } from '../../components';
+import { useSaveSettings } from '../../components/settings/useSaveSettings';
+import type { TimeString } from '../../domain/model';
+import { useServices } from '../../services/ServicesContext';
+import { useAppSelector } from '../../store/hooks';
+import { selectSettings } from '../../store/settings/settingsSelectors';
+import { useTheme } from '../../theme/useTheme';
+import { useLanguage } from '../../translations/useLanguage';
+
+const TIME_FIELDS = ['silenceFrom', 'silenceTo'] as const;
+
+type TimeField = (typeof TIME_FIELDS)[number];
+
+export function SilenceHoursRow() {
+  const { t } = useTranslation();
+  const { device } = useServices();
+  const language = useLanguage();
+  const { scheme } = useTheme();
+  const settings = useAppSelector(selectSettings);
+  const saveSettings = useSaveSettings();
+  const [isOpen, setIsOpen] = useState(false);
+  const [pickedField, setPickedField] = useState<TimeField | null>(null);
+  const [hasEqualTimes, setHasEqualTimes] = useState(false);
+
+  function saveTime(field: TimeField, time: TimeString): void {
+    const otherTime = field === 'silenceFrom' ? settings.silenceTo : settings.silenceFrom;
+    setPickedField(null);
+    // Equal times are an empty window, which would silence nothing while the switch is on.
+    setHasEqualTimes(time === otherTime);
+    if (time !== otherTime) void saveSettings({ [field]: time });
+  }
+
+  function closeSheet(): void {
+    setIsOpen(false);
+    setHasEqualTimes(false);
+  }
+
+  return (
+    <>
+      <SettingsRow
+        icon="schedule"
+        tint="indigo"
+        title={t('settings.nightSilence.hours')}
+        value={`${settings.silenceFrom} – ${settings.silenceTo}`}
+        onPress={() => setIsOpen(true)}
+      />
+      <Sheet
+        isVisible={isOpen}
+        onClose={closeSheet}
+        title={t('settings.nightSilence.title')}
+        message={t('settings.nightSilence.message')}
+      >
+        <View className="flex-row gap-3">
+          {TIME_FIELDS.map((field) => (
+            <PickerField
+              key={field}
+              label={t(`settings.nightSilence.${field}`)}
+              value={settings[field]}
+              icon="schedule"
+              onPress={() => setPickedField(field)}
+              className="flex-1"
+            />
+          ))}
+        </View>
+        <FieldMessage error={hasEqualTimes ? t('settings.nightSilence.equalTimes') : null} />
+        <Button label={t('common.actions.done')} onPress={closeSheet} />
+        {pickedField && (
+          <device.DateTimePicker
+            mode="time"
+            value={settings[pickedField]}
+            title={t(`settings.nightSilence.${pickedField}`)}
+            confirmLabel={t('common.actions.confirm')}
+            cancelLabel={t('common.actions.cancel')}
+            language={language}
+            colorScheme={scheme}
+            onConfirm={(time) => saveTime(pickedField, time)}
+            onCancel={() => setPickedField(null)}
+          />
+        )}
+      </Sheet>
+    </>
+  );
+}
