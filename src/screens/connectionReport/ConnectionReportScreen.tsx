@@ -4,7 +4,7 @@ import { Button, EmptyState, RowGroup, ScrollScreen, useAppToast } from '../../c
 import { ExistingProfileScope } from '../../components/accounts/ExistingProfileScope';
 import { PrivacyNote } from '../../components/accounts/PrivacyNote';
 import { BackHeader } from '../../components/app/BackHeader';
-import { useProfile } from '../../components/app/ProfileScope';
+import { useProfileId } from '../../components/app/ProfileScope';
 import { SyncBanner } from '../../components/app/SyncBanner';
 import { useRefresh } from '../../components/app/useRefresh';
 import type { RootScreenProps } from '../../routes/routeParams';
@@ -18,7 +18,7 @@ function ConnectionReport() {
   const { t } = useTranslation();
   const { showToast } = useAppToast();
   const { device, store } = useServices();
-  const { id: profileId, studentName } = useProfile();
+  const profileId = useProfileId();
   const { isRefreshing, onRefresh } = useRefresh();
   const entries = useAppSelector((state) => selectReportEntries(state, profileId));
 
@@ -32,7 +32,7 @@ function ConnectionReport() {
 
   return (
     <ScrollScreen
-      header={<BackHeader title={t('accounts.report.title')} subtitle={studentName} />}
+      header={<BackHeader title={t('accounts.report.title')} />}
       footer={<Button icon="content-copy" label={t('accounts.report.copy')} onPress={copyReport} />}
       isRefreshing={isRefreshing}
       onRefresh={onRefresh}

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { Button, Screen, ScrollScreen } from '../../components';
+import { Button, PageIllustration, Screen, ScrollScreen } from '../../components';
 import type { WebLoginMethod } from '../../journals/loginMethod';
 import { LoginErrorCard } from './LoginErrorCard';
 import { LoginHeader } from './LoginHeader';
@@ -44,6 +45,9 @@ export function WebLogin({ method, flow, reloginAccountId }: LoginStepProps<WebL
         </>
       }
     >
+      <View className="items-center py-6">
+        <PageIllustration icon="lock" badgeColor="success" />
+      </View>
       <LoginIntroduction method={method} reloginAccountId={reloginAccountId} />
     </ScrollScreen>
   );

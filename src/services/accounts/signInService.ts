@@ -1,4 +1,4 @@
-import { pick } from 'es-toolkit';
+import { pick, sortBy, uniqBy } from 'es-toolkit';
 import type PQueue from 'p-queue';
 
 import type { Student } from '../../domain/model';
@@ -44,7 +44,11 @@ export function createSignInService(
   /** Stores nothing. Pass the result to `addProfiles` or `discardSignIn`. */
   async function signIn(loginMethodId: string, values: LoginValues): Promise<PendingAccount> {
     const { adapter } = findLogin(loginMethodId);
-    return { ...(await adapter.signIn(loginMethodId, values)), systemType: adapter.systemType };
+    const result = await adapter.signIn(loginMethodId, values);
+    // A journal can list a student once per enrolment, of which the current one counts.
+    const enrolledFirst = sortBy(result.students, [({ isEnrolled }) => Number(!isEnrolled)]);
+    const students = uniqBy(enrolledFirst, ({ studentKey }) => studentKey);
+    return { ...result, students, systemType: adapter.systemType };
   }
 
   /** The students of `pending` that the account already has in the same role. */

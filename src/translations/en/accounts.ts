@@ -54,7 +54,7 @@ export const accounts = {
   },
   profiles: {
     title: 'Profiles',
-    lastSynced: 'Last synced {{time}}',
+    lastSynced: 'Last sync: {{time}}',
     neverSynced: 'Not synced yet',
   },
   detail: {
@@ -91,11 +91,11 @@ export const accounts = {
   sibling: {
     title: 'Add a sibling',
     noneTitle: 'No other students',
-    noneMessage: 'Everyone that this login lists already has a profile.',
+    noneMessage: 'Everyone on this account has a profile.',
     missingTitle: 'Someone missing?',
-    signInAgainDetail: 'For a child who was linked to this account later',
+    signInAgainDetail: 'For a child linked to the account later',
     otherLogin: 'Use another login',
-    otherLoginDetail: 'For a child with a separate login or at another school',
+    otherLoginDetail: 'For a child with a separate account',
   },
   report: {
     title: 'Connection report',

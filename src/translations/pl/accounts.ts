@@ -103,7 +103,7 @@ export const accounts: PolishTranslation<typeof english> = {
     missingTitle: 'Kogoś brakuje?',
     signInAgainDetail: 'Gdy dziecko przypisano do konta później',
     otherLogin: 'Użyj innego loginu',
-    otherLoginDetail: 'Gdy dziecko ma osobny login lub inną szkołę',
+    otherLoginDetail: 'Gdy dziecko ma osobne konto',
   },
   report: {
     title: 'Raport połączenia',
