@@ -1,5 +1,5 @@
 import { createGrade } from '../../../test/support/records';
-import { createForecast, estimateGrade, parseThresholdInputs } from './forecast';
+import { createForecast, estimateGrade, findNextThreshold, parseThresholdInputs } from './forecast';
 import { summarizeGrades } from './gradeSummary';
 
 const forecastSubjects = (...overrides) =>
@@ -55,5 +55,15 @@ describe('parseThresholdInputs', () => {
       thresholds: null,
       errors: ['required', null, 'notAscending', 'invalidFormat', 'outOfRange'],
     });
+  });
+});
+
+describe('findNextThreshold', () => {
+  it.each([
+    [4.33, 4.75],
+    [4.746, 5.5],
+    [5.9, 5.5],
+  ])('follows the average %d with %d', (average, expected) => {
+    expect(findNextThreshold(average)).toBe(expected);
   });
 });

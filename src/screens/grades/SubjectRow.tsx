@@ -66,12 +66,17 @@ export const SubjectRow = memo(function SubjectRow({
         <SubjectTile subject={subject} />
       </View>
       <View className="flex-1 justify-center gap-1">
-        <View className="flex-row items-center gap-2">
+        <View className="flex-row items-start gap-2">
           <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
             <Text variant="rowTitle" className="shrink">
               {subject}
             </Text>
             {newLabel && <Tag label={t('common.new')} tint="red" />}
+            {captions.length > 0 && (
+              <Text variant="detail" className="shrink">
+                {captions.join(' · ')}
+              </Text>
+            )}
           </View>
           <Text variant="section" isTabular className="font-extrabold">
             {formatAverage(average)}
@@ -82,14 +87,9 @@ export const SubjectRow = memo(function SubjectRow({
             {latestDescription}
           </Text>
         ) : null}
-        {(rows.length > 0 || captions.length > 0) && (
+        {rows.length > 0 && (
           <View className="flex-row flex-wrap items-center gap-1">
             <SubjectChips rows={rows} unseenGradeIds={unseenGradeIds} />
-            {captions.length > 0 && (
-              <Text variant="detail" className="ml-auto shrink pl-1 text-right">
-                {captions.join(' · ')}
-              </Text>
-            )}
           </View>
         )}
       </View>

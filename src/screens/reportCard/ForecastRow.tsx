@@ -37,9 +37,7 @@ export function ForecastRow({ forecast, isExcludedFromHonours }: ForecastRowProp
       title={subject}
       detail={details.join('\n')}
       leading={<SubjectTile subject={subject} />}
-      trailing={
-        <GradeChip value={source === 'estimate' ? `~${valueText}` : valueText} numeric={value} />
-      }
+      trailing={<GradeChip value={valueText} numeric={value} />}
       onPress={openSubject}
     />
   );

@@ -147,7 +147,7 @@ export const grades = {
     title: 'Report-card forecast',
     estimatedAverage: 'Estimated average',
     finalAverage: 'Report-card average',
-    estimateNotice: 'This is an estimate. Teachers set the annual grades.',
+    estimateNotice: 'An estimate: teachers set annual grades.',
     subjects: 'Subjects',
     sources: {
       final: 'Final grade',
