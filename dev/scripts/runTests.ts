@@ -12,6 +12,7 @@ prepareEmulators();
 runCommandOrExit('firebase', [
   'emulators:exec',
   ...EMULATOR_ARGUMENTS,
-  ...['--log-verbosity', 'QUIET'],
+  // At any other level, each function call prints a line between the test results.
+  ...['--log-verbosity', 'SILENT'],
   jestCommand,
 ]);

@@ -1,13 +1,17 @@
 import { useEffect } from 'react';
-import { Networking, Platform } from 'react-native';
+import { Platform, TurboModuleRegistry, type TurboModule } from 'react-native';
 import { WebView } from 'react-native-webview';
 
 import type { LoginWebViewProps } from './loginWebView';
 
+interface NetworkingModule extends TurboModule {
+  clearCookies(callback: (hadCookies: boolean) => void): void;
+}
+
+/** On Android, `incognito` clears cookies only at the start. Networking shares that cookie store. */
 function clearAndroidCookies() {
-  // On Android `incognito` clears cookies only when the view starts. The networking module uses
-  // the same cookie store.
-  if (Platform.OS === 'android') Networking.clearCookies(() => undefined);
+  if (Platform.OS !== 'android') return;
+  TurboModuleRegistry.getEnforcing<NetworkingModule>('Networking').clearCookies(() => undefined);
 }
 
 export function DeviceLoginWebView(props: LoginWebViewProps) {
