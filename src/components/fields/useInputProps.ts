@@ -4,7 +4,7 @@ import type { TextInputProps } from 'react-native';
 import { useTheme } from '../../theme/useTheme';
 
 /** Tracks focus, and returns the `TextInput` props that every field shares. */
-export function useInputProps({ onFocus, onBlur }: TextInputProps) {
+export function useInputProps({ style, onFocus, onBlur }: TextInputProps) {
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const sharedProps: TextInputProps = {
@@ -12,7 +12,7 @@ export function useInputProps({ onFocus, onBlur }: TextInputProps) {
     cursorColor: colors.text,
     maxFontSizeMultiplier: 2,
     // The field's border is the focus indicator.
-    style: { outlineWidth: 0, outlineStyle: 'solid' },
+    style: [{ outlineWidth: 0, outlineStyle: 'solid' }, style],
     onFocus: (event) => {
       setIsFocused(true);
       onFocus?.(event);
