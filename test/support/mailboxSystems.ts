@@ -68,3 +68,13 @@ export function addFault({ journals }: TestPhone, urlPattern: RegExp, fault: Fau
 export function clearFaults({ journals }: TestPhone): void {
   journals.network.faultRules.length = 0;
 }
+
+/** Stores the address book, and returns the first recipient that the picker lists. */
+export async function loadFormTutor(phone: TestPhone, profileId: string) {
+  await phone.services.messages.loadAddressBook(profileId);
+  const tutor = phone
+    .getRecords(profileId, 'recipients')
+    .find(({ group }) => group === 'formTutors');
+  if (!tutor) throw new Error(`The address book of profile ${profileId} has no form tutor`);
+  return tutor;
+}

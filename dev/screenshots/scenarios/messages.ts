@@ -26,8 +26,9 @@ function disconnectPhone({ phone }: PreparationContext) {
   phone.device.connectivity.setIsOnline(false);
 }
 
+/** In a browser with safe-area insets, the empty toast container would intercept a mouse click. */
 function pressButton({ page }: StepContext, name: string) {
-  return page.getByRole('button', { name }).last().click();
+  return page.getByRole('button', { name }).last().dispatchEvent('click');
 }
 
 async function saveDrafts({ phone, profileIds: [profileId = ''] }: PreparationContext) {
@@ -76,13 +77,11 @@ async function openRecipientPicker(context: StepContext) {
   await pressButton(context, context.t('messages.compose.chooseRecipients'));
 }
 
-async function scrollToEnd({ page, t }: StepContext, footerText: string) {
+async function scrollToEnd({ page }: StepContext, footerText: string) {
   await page.getByRole('button', { name: TRIP_SUBJECT }).last().hover();
-  const footer = page.getByText(footerText);
-  await page.getByLabel(t('messages.search')).waitFor();
   await page.mouse.wheel(0, 10_000);
-  await footer.waitFor();
-  await footer.scrollIntoViewIfNeeded();
+  await page.getByText(footerText).waitFor();
+  await page.mouse.wheel(0, 1000);
 }
 
 export const scenarios: Scenario[] = [

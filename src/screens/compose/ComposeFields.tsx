@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { TextInput } from 'react-native';
+import { useWindowDimensions, type TextInput } from 'react-native';
 
 import { TextField } from '../../components';
 import {
@@ -14,6 +14,10 @@ import { RecipientsField } from './RecipientsField';
 
 /** A character counter appears when this fraction of a limit is used. */
 const COUNTER_THRESHOLD = 0.8;
+
+/** The text field fits between the header, the Send button and a keyboard, and scrolls by itself. */
+const RESERVED_HEIGHT = 560;
+const MIN_TEXT_HEIGHT = 120;
 
 interface ComposeFieldsProps {
   content: OutgoingMessage;
@@ -37,6 +41,7 @@ export function ComposeFields({
   onChange,
 }: ComposeFieldsProps) {
   const { t } = useTranslation();
+  const windowHeight = useWindowDimensions().height;
   const textInputRef = useRef<TextInput>(null);
 
   const describeError = (code: DraftErrorCode | undefined) =>
@@ -75,8 +80,7 @@ export function ComposeFields({
         characterLimit={getVisibleLimit(content.text, MAX_TEXT_LENGTH)}
         readOnly={isDisabled}
         multiline
-        // The field scrolls by itself, so that the caret stays above the keyboard.
-        style={{ height: 220 }}
+        style={{ height: Math.max(MIN_TEXT_HEIGHT, windowHeight - RESERVED_HEIGHT) }}
         onChangeText={(text) => onChange({ text })}
       />
     </>

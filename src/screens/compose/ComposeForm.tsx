@@ -58,6 +58,16 @@ export function ComposeForm({ context }: { context: DraftContext }) {
     navigation.goBack();
   }
 
+  // It sits by the Send button only until the next edit, when the keyboard needs that space.
+  const statusBanner = (
+    <SendStatusBanner
+      outcome={outcome}
+      isOverLimit={isOverLimit}
+      isDeliveryUnknown={Boolean(draft?.unconfirmedAttempt) && !isLocked}
+      onCheckDelivery={() => sending.runCommand({ action: 'checkDelivery', content })}
+    />
+  );
+
   return (
     <ScrollScreen
       header={
@@ -77,12 +87,7 @@ export function ComposeForm({ context }: { context: DraftContext }) {
       }
       footer={
         <>
-          <SendStatusBanner
-            outcome={outcome}
-            isOverLimit={isOverLimit}
-            isDeliveryUnknown={Boolean(draft?.unconfirmedAttempt) && !isLocked}
-            onCheckDelivery={() => sending.runCommand({ action: 'checkDelivery', content })}
-          />
+          {outcome && statusBanner}
           <Button
             icon="send"
             label={t('common.actions.send')}
@@ -92,6 +97,7 @@ export function ComposeForm({ context }: { context: DraftContext }) {
         </>
       }
     >
+      {!outcome && statusBanner}
       <ComposeFields
         content={content}
         errors={wasSubmitted ? findDraftErrors(content, maxRecipientCount) : {}}

@@ -16,6 +16,7 @@ import { BackHeader } from '../../components/app/BackHeader';
 import { useProfile } from '../../components/app/ProfileScope';
 import { useOpenUrl } from '../../components/app/useOpenUrl';
 import { AttachmentList } from '../../components/attachments/AttachmentList';
+import { ELLIPSIS } from '../../domain/text';
 import type { RootScreenProps } from '../../routes/routeParams';
 import { useServices } from '../../services/ServicesContext';
 import { selectProfileAccount } from '../../store/accounts/accountSelectors';
@@ -28,6 +29,10 @@ import {
 import { MessageActions } from './MessageActions';
 import { MessageHeaders } from './MessageHeaders';
 import { OpenFailureBanner } from './OpenFailureBanner';
+
+function markAsTruncated(preview: string): string {
+  return preview.endsWith(ELLIPSIS) ? preview : preview + ELLIPSIS;
+}
 
 /** Opens the message in the journal, and again when the connection or the login returns. */
 function useOpenMessage(profileId: string, messageId: string, isListed: boolean) {
@@ -76,7 +81,7 @@ export function MessageScreen({ route }: RootScreenProps<'Message'>) {
           <RichTextView content={body.content} onLinkPress={openUrl} />
         ) : (
           <Text selectable className="text-muted">
-            {body ? t('messages.message.emptyBody') : message.preview}
+            {body ? t('messages.message.emptyBody') : markAsTruncated(message.preview)}
           </Text>
         )}
         {!body && isPending && <ProgressBar label={t('messages.message.loading')} />}

@@ -4,7 +4,7 @@ import { createAddressBook } from '../../domain/messages/addressBook';
 import { getSearchEntry } from '../../domain/messages/messageSearch';
 import type { Message, MessageBody, MessageFolder } from '../../domain/model';
 import { selectProfile } from '../accounts/accountSelectors';
-import { selectCollection, selectIsResourceAvailable } from '../journal/journalSelectors';
+import { selectCollection, selectResourceStatus } from '../journal/journalSelectors';
 import type { RootState } from '../rootReducer';
 
 function createIdMap<Item extends { id: string }>(records: readonly Item[]): Map<string, Item> {
@@ -67,8 +67,9 @@ export const selectAddressBook = createSelector(
   createAddressBook,
 );
 
-/** False on a free eduVULCAN account, without a messages module, and after the enrolment. */
+/** False on a free eduVULCAN account, which only the first sync reveals, and after the enrolment. */
 export function selectCanSendMessages(state: RootState, profileId: string): boolean {
   const isEnrolled = selectProfile(state, profileId)?.isEnrolled ?? false;
-  return isEnrolled && selectIsResourceAvailable(state, profileId, 'inbox');
+  const status = selectResourceStatus(state, profileId, 'inbox');
+  return isEnrolled && status.state !== 'unavailable' && status.state !== 'pending';
 }

@@ -1,0 +1,53 @@
+import { screen } from '@testing-library/react-native';
+
+import { installSchoolDayClock } from '../support/clock';
+import {
+  addFault,
+  clearFaults,
+  createMailboxPhone,
+  MAILBOX_SYSTEMS,
+} from '../support/mailboxSystems';
+import { openMessagesTab } from '../support/messageSteps';
+import { press, renderApp, waitUntilIdle } from '../support/renderApp';
+
+const OPENED_FILE = { path: expect.stringMatching(/\/Nuty\.pdf$/), mimeType: 'application/pdf' };
+
+installSchoolDayClock();
+
+describe.each(MAILBOX_SYSTEMS)('an attachment of a $name message', (system) => {
+  async function openMessage() {
+    const { phone } = await createMailboxPhone(system);
+    await renderApp(phone);
+    await openMessagesTab(phone);
+    expect(system.getOpenCount(phone.journals)).toBe(0);
+    await press(/^Unread, .*Próba chóru/);
+    await waitUntilIdle(phone);
+    return phone;
+  }
+
+  it('Acceptance 10: it opens, and a second tap opens it without a download', async () => {
+    const phone = await openMessage();
+    await press('Download Nuty.pdf');
+    await waitUntilIdle(phone);
+    expect(phone.device.files.openedFiles).toEqual([OPENED_FILE]);
+
+    await press('Open Nuty.pdf');
+    await waitUntilIdle(phone);
+    expect(phone.device.files.openedFiles).toEqual([OPENED_FILE, OPENED_FILE]);
+    expect(system.getDownloadCount(phone.journals)).toBe(1);
+    expect(system.getOpenCount(phone.journals)).toBe(1);
+  });
+
+  it('offers Retry after a failed download', async () => {
+    const phone = await openMessage();
+    addFault(phone, system.downloadUrlPattern, { kind: 'droppedConnection' });
+    await press('Download Nuty.pdf');
+    expect(await screen.findByText('Couldn’t download the file.')).toBeOnTheScreen();
+    expect(phone.device.files.bytesByPath.size).toBe(0);
+
+    clearFaults(phone);
+    await press('Retry');
+    await waitUntilIdle(phone);
+    expect(phone.device.files.openedFiles).toEqual([OPENED_FILE]);
+  });
+});
