@@ -12,6 +12,9 @@ const MESSAGE_DURATION_MS = 4000;
 const ACTION_DURATION_MS = 8000;
 const EDGE_GAP = 12;
 
+/** The floating button and its margin; otherwise a tap meant for it would press Undo. */
+const FLOATING_ACTION_HEIGHT = 74;
+
 interface AppToast {
   /** Replaces the visible toast. */
   showToast: (message: string, action?: ButtonAction) => void;
@@ -46,7 +49,7 @@ export function ToastProvider({ children }: PropsWithChildren) {
       <ToastContainer
         ref={containerRef}
         offsetTop={insets.top + EDGE_GAP}
-        offsetBottom={insets.bottom + TAB_BAR_HEIGHT + EDGE_GAP}
+        offsetBottom={insets.bottom + TAB_BAR_HEIGHT + FLOATING_ACTION_HEIGHT + EDGE_GAP}
         animationDuration={isMotionReduced ? 0 : 200}
         renderToast={(toast) => (
           <ToastMessage
