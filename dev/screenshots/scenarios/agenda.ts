@@ -56,8 +56,13 @@ async function shareOffline(context: PreparationContext) {
   await saveOwnEvent(context, true);
 }
 
-function pressButton({ page }: StepContext, name: string) {
-  return page.getByRole('button', { name }).last().click();
+/** In a browser with safe-area insets, the empty toast container covers some controls. */
+function pressControl({ page }: StepContext, role: 'button' | 'tab' | 'radio', name: string) {
+  return page.getByRole(role, { name }).last().dispatchEvent('click');
+}
+
+function pressButton(context: StepContext, name: string) {
+  return pressControl(context, 'button', name);
 }
 
 const openEditor = (context: StepContext) =>
@@ -66,10 +71,10 @@ const openEditor = (context: StepContext) =>
 async function fillEditor(context: StepContext) {
   const { page, t } = context;
   await openEditor(context);
-  await page.getByRole('radio', { name: t('common.eventTypes.quiz') }).click();
+  await pressControl(context, 'radio', t('common.eventTypes.quiz'));
   await page.getByRole('textbox', { name: t('agenda.editor.topic') }).fill(QUIZ.topic);
   await pressButton(context, `${t('agenda.editor.subject')},`);
-  await page.getByRole('radio', { name: 'Język angielski' }).click();
+  await pressControl(context, 'radio', 'Język angielski');
   await page.getByRole('switch', { name: t('agenda.editor.share') }).click();
 }
 
@@ -109,8 +114,7 @@ export const scenarios: Scenario[] = [
     ...agenda,
     state: 'done',
     prepare: markOldHomeworkDone,
-    steps: ({ page, t }) =>
-      page.getByRole('tab', { name: t('agenda.filters.done'), exact: true }).click(),
+    steps: (context) => pressControl(context, 'tab', context.t('agenda.filters.done')),
   },
   { ...agenda, state: 'undo', steps: ({ page }) => page.getByRole('checkbox').nth(2).click() },
   { ...agenda, state: 'empty', logins: [LIBRUS_LOGINS.empty] },

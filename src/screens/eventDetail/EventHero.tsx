@@ -1,3 +1,4 @@
+import { upperFirst } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -23,6 +24,10 @@ export function EventHero({ event }: { event: AgendaEvent }) {
     return t(key, { count: Math.abs(dayCount) });
   }
 
+  const distance = describeDistance();
+  const deadline =
+    event.type === 'homework' ? t('agenda.detail.due', { distance }) : upperFirst(distance);
+
   return (
     <HeroCard className="gap-1">
       {event.subject !== null && (
@@ -35,11 +40,7 @@ export function EventHero({ event }: { event: AgendaEvent }) {
       </Text>
       <View accessible className="mt-3">
         <Text variant="detail" className={isEventOverdue ? 'text-hero-accent' : 'text-hero-muted'}>
-          {[
-            t(event.type === 'homework' ? 'agenda.detail.due' : 'agenda.detail.date'),
-            describeDistance(),
-            ...(isEventOverdue ? [t('agenda.detail.overdue')] : []),
-          ].join(' · ')}
+          {isEventOverdue ? t('agenda.detail.overdue', { deadline }) : deadline}
         </Text>
         <Text variant="section" className="text-on-hero">
           {formatLongDate(event.date)}

@@ -27,11 +27,6 @@ export function selectSharingClassKey(state: RootState, profileId: string): stri
   return profile?.isEnrolled ? profile.classKey : null;
 }
 
-export function selectSharedEventCount(state: RootState, profileId: string): number {
-  return selectAllOwnEvents(state).filter((event) => event.profileId === profileId && event.share)
-    .length;
-}
-
 /** What the class shared, hidden or not, without the copies of the profile's own events. */
 export const selectReceivedEvents = createSelector(
   [

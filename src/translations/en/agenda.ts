@@ -55,11 +55,10 @@ export const agenda = {
   },
   detail: {
     title: 'Event',
-    overdue: 'overdue',
+    overdue: '{{deadline}} · overdue',
     missingTitle: 'This event is gone',
     missingMessage: 'It was deleted or hidden.',
-    due: 'Due',
-    date: 'Date',
+    due: 'Due {{distance}}',
     daysLeft_one: 'in {{count}} day',
     daysLeft_other: 'in {{count}} days',
     daysAgo_one: '{{count}} day ago',

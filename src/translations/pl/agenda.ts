@@ -60,11 +60,10 @@ export const agenda: PolishTranslation<typeof english> = {
   },
   detail: {
     title: 'Wydarzenie',
-    overdue: 'po terminie',
+    overdue: '{{deadline}} · zaległe',
     missingTitle: 'Tego wydarzenia już nie ma',
     missingMessage: 'Zostało usunięte lub ukryte.',
-    due: 'Termin',
-    date: 'Data',
+    due: 'Termin: {{distance}}',
     daysLeft_one: 'za {{count}} dzień',
     daysLeft_few: 'za {{count}} dni',
     daysLeft_many: 'za {{count}} dni',
