@@ -49,17 +49,22 @@ export function ListRow({
     'min-h-14 flex-1 flex-row items-center gap-3 py-3',
     leadingControl ? 'pl-1' : 'pl-4',
     trailingControl ? 'pr-1' : 'pr-4',
-    isDisabled && 'opacity-50',
   );
+  // The text of a disabled row keeps its contrast, because the detail gives the reason.
+  const dimIfDisabled = (node: ReactNode) =>
+    isDisabled && node ? <View className="opacity-40">{node}</View> : node;
 
   const content = (
     <>
-      {leading}
+      {dimIfDisabled(leading)}
       <View className="flex-1">
         <Text
           variant="rowTitle"
           numberOfLines={titleLineCount}
-          className={clsx(isStruckThrough && 'text-muted line-through', titleClassName)}
+          className={clsx(
+            isStruckThrough && 'text-muted line-through',
+            isDisabled ? 'text-muted' : titleClassName,
+          )}
         >
           {title}
         </Text>
@@ -68,7 +73,7 @@ export function ListRow({
         {trailing && isLargeText ? <View className="mt-1 items-start">{trailing}</View> : null}
       </View>
       {trailing && !isLargeText ? <View className="max-w-[50%] items-end">{trailing}</View> : null}
-      {indicator}
+      {dimIfDisabled(indicator)}
       {hasChevron && (
         <View className="-mx-1">
           <Icon name="chevron-right" color="muted" size={22} />
