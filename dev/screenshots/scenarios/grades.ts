@@ -19,8 +19,10 @@ async function openSimulator(context: StepContext, subject: string) {
   await pressButton(context, context.t('grades.subject.simulate'));
 }
 
-function fillTextbox({ page }: StepContext, index: number, text: string) {
-  return page.getByRole('textbox').nth(index).fill(text);
+async function fillTextbox({ page }: StepContext, index: number, text: string) {
+  const textbox = page.getByRole('textbox').nth(index);
+  await textbox.fill(text);
+  await textbox.blur();
 }
 
 function openReportCard(context: StepContext) {
@@ -54,7 +56,7 @@ const gradesScenarios: Scenario[] = [
     ...GRADES_TAB,
     state: 'schoolModifiers',
     logins: [LIBRUS_LOGINS.noLuckyNumbers],
-    height: 2200,
+    height: 2500,
     steps: (context) => pressButton(context, context.t('grades.options.modifiersAccept')),
   },
   {
@@ -72,7 +74,7 @@ const gradesScenarios: Scenario[] = [
     state: 'earlierYear',
     prepare: startNextSchoolYear,
     async steps(context) {
-      await context.page.getByRole('radio', { name: '2026/27' }).click();
+      await context.page.getByRole('radio', { name: '2026/27' }).dispatchEvent('click');
       await openSubject('Biologia')(context);
     },
   },
@@ -157,6 +159,7 @@ export const scenarios: Scenario[] = [
   {
     ...REPORT_CARD,
     state: 'invalidThreshold',
+    height: 2300,
     async steps(context) {
       await openReportCard(context);
       await fillTextbox(context, 4, '4');

@@ -37,7 +37,12 @@ export function HeroAverage({
       <Text variant="detail" className="text-hero-muted">
         {label}
       </Text>
-      <Text variant={variant} className={isMuted ? 'text-hero-muted' : 'text-on-hero'}>
+      <Text
+        variant={variant}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        className={isMuted || average === null ? 'text-hero-muted' : 'text-on-hero'}
+      >
         {value}
       </Text>
     </View>

@@ -40,24 +40,33 @@ function GradeHeading({ grade }: { grade: Grade }) {
   );
 }
 
+function GradeContent({ grade }: { grade: Grade }) {
+  useMarkSeenOnLeave('grade', [grade.id]);
+  return (
+    <>
+      <GradeHeading grade={grade} />
+      <GradeEffect grade={grade} />
+      <GradeFacts grade={grade} />
+      <RelatedGrades grade={grade} />
+    </>
+  );
+}
+
 export function GradeDetailScreen({ navigation, route }: RootScreenProps<'GradeDetail'>) {
   const { gradeId } = route.params;
   const { t } = useTranslation();
   const { id: profileId, studentName } = useProfile();
   const grade = useAppSelector((state) => selectGrade(state, profileId, gradeId));
 
-  useMarkSeenOnLeave('grade', [gradeId]);
-
   // A notification can open this screen for any profile, so the header names the student.
+  // Another attempt opens in the same route; `key` then marks the previous one as seen.
   return (
-    <ScrollScreen header={<BackHeader title={t('grades.detail.title')} subtitle={studentName} />}>
+    <ScrollScreen
+      key={gradeId}
+      header={<BackHeader title={t('grades.detail.title')} subtitle={studentName} />}
+    >
       {grade ? (
-        <>
-          <GradeHeading grade={grade} />
-          <GradeEffect grade={grade} />
-          <GradeFacts grade={grade} />
-          <RelatedGrades grade={grade} />
-        </>
+        <GradeContent grade={grade} />
       ) : (
         <EmptyState
           variant="noResults"

@@ -78,7 +78,11 @@ export const SubjectRow = memo(function SubjectRow({
               </Text>
             )}
           </View>
-          <Text variant="section" isTabular className="font-extrabold">
+          <Text
+            variant="section"
+            isTabular
+            className={average === null ? 'font-medium text-muted' : 'font-extrabold'}
+          >
             {formatAverage(average)}
           </Text>
         </View>

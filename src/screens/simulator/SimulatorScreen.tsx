@@ -55,7 +55,6 @@ export function SimulatorScreen({ route }: RootScreenProps<'Simulator'>) {
             <Button
               variant="text"
               label={t('common.actions.reset')}
-              isDisabled={!simulator.hasEdits}
               onPress={simulator.resetRows}
             />
           }

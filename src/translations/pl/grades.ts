@@ -55,7 +55,7 @@ export const grades: PolishTranslation<typeof english> = {
     explanation:
       'Średnia z przedmiotu jest ważona. Do średniej ogólnej wchodzi ocena końcowa z przedmiotu, a gdy jej nie ma – jego średnia. Zachowanie i punkty nie są wliczane.',
     modifiersOffer:
-      'W tej szkole plus to +{{plus}}, a minus −{{minus}}. Tutaj średnie są liczone z wartościami +{{defaultPlus}} i −{{defaultMinus}}.',
+      'W tej szkole plus to +{{plus}}, a minus −{{minus}}. Kajet liczy teraz +{{defaultPlus}} i −{{defaultMinus}}.',
     modifiersAccept: 'Licz tak jak szkoła',
     modifiersTitle: 'Szkolne plusy i minusy',
     modifiersDetail: '+{{plus}} i −{{minus}} zamiast +{{defaultPlus}} i −{{defaultMinus}}',
@@ -96,7 +96,7 @@ export const grades: PolishTranslation<typeof english> = {
       noValue: 'Ten wpis nie ma wartości od 1 do 6, więc nie liczy się do średniej.',
       zeroWeight: 'Ta ocena ma wagę 0, więc nie liczy się do średniej.',
     },
-    openSubject: 'Wszystkie oceny z przedmiotu',
+    openSubject: 'Oceny z przedmiotu',
     missingTitle: 'Tej oceny już nie ma',
     missingMessage: 'Zniknęła z e-dziennika. Być może nauczyciel ją usunął.',
   },
