@@ -4,6 +4,7 @@ import { LIBRUS_LOGINS } from '../../dev/journals/librus/testLogins';
 import { VULCAN_LOGINS } from '../../dev/journals/vulcan/testLogins';
 import { PICKER_INPUT_TEST_ID } from '../fakes/fakeComponents';
 import { installSchoolDayClock } from '../support/clock';
+import { pressForToast } from '../support/pressForToast';
 import {
   openLink,
   openTab,
@@ -26,7 +27,7 @@ async function openEditor(login = LIBRUS_LOGINS.empty) {
 }
 
 async function saveAndWaitForAgenda() {
-  await press('Save');
+  await pressForToast('Save', 'Event saved');
   await screen.findByRole('tab', { name: 'Undone' });
 }
 
@@ -42,7 +43,7 @@ it('Acceptance 5: a done test for tomorrow moves under Done and survives a sync'
   await saveAndWaitForAgenda();
 
   await press('Undone', 'tab');
-  await press('Done: Ułamki', 'checkbox');
+  await pressForToast('Done: Ułamki', 'Marked as done', 'checkbox');
   expect(queryCheckbox('Ułamki')).toBeNull();
   await press('Done', 'tab');
   await syncApp(phone);
@@ -56,7 +57,7 @@ it('undoes a done mark from the toast', async () => {
   await openEditor();
   await typeText('Topic', 'Ułamki');
   await saveAndWaitForAgenda();
-  await press('Done: Ułamki', 'checkbox');
+  await pressForToast('Done: Ułamki', 'Marked as done', 'checkbox');
 
   await press('Undo');
 
@@ -166,7 +167,7 @@ it('deletes an event only after confirmation', async () => {
 
   await press(/Delete event/);
   expect(getEvents()).toHaveLength(1);
-  await press('Delete');
+  await pressForToast('Delete', 'Event deleted');
 
   await waitFor(() => expect(screen.getByText('Nothing planned')).toBeOnTheScreen());
 });

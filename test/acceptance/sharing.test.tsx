@@ -3,6 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { LIBRUS_LOGINS } from '../../dev/journals/librus/testLogins';
 import { createFakeCloudServer } from '../fakes/fakeCloud';
 import { installSchoolDayClock } from '../support/clock';
+import { pressForToast } from '../support/pressForToast';
 import {
   openLink,
   openTab,
@@ -24,12 +25,12 @@ async function openAgenda(phone: TestPhone) {
   return view;
 }
 
-async function shareQuizInEditor(phone: TestPhone) {
+async function shareQuizInEditor(phone: TestPhone, toastText: string | RegExp = 'Event saved') {
   await press('New event');
   await press('Quiz', 'radio');
   await typeText('Topic', 'Czasowniki');
   await press('Share with class', 'switch');
-  await press('Save');
+  await pressForToast('Save', toastText);
   await waitUntilIdle(phone);
 }
 
@@ -47,7 +48,7 @@ it('Acceptance 6: a shared quiz appears on a classmate’s phone, which can only
 
   await screen.findByRole('heading', { name: 'Quiz' });
   expect(screen.queryByRole('button', { name: /Delete|Edit|Stop sharing/ })).toBeNull();
-  await press(/Hide$/);
+  await pressForToast(/Hide$/, 'Event hidden');
   await screen.findByRole('tab', { name: 'Undone' });
   expect(screen.queryByText('Czasowniki')).toBeNull();
 });
@@ -68,8 +69,7 @@ it('says that an offline share will be sent later, and sends it on reconnect', a
   await openAgenda(author.phone);
   await setIsOnline(author.phone, false);
 
-  await shareQuizInEditor(author.phone);
-  expect(await screen.findByText(/^No connection.*later\.$/)).toBeOnTheScreen();
+  await shareQuizInEditor(author.phone, /^No connection.*later\.$/);
   expect(await screen.findByText('Waiting to be shared')).toBeOnTheScreen();
 
   await setIsOnline(author.phone, true);
@@ -103,12 +103,12 @@ it('restores a hidden author from Settings', async () => {
   const recordId = await author.saveQuiz();
   await renderApp(reader.phone);
   await openLink(reader.phone, { target: 'event', recordId });
-  await press(/Hide everything from Zofia K\./);
+  await pressForToast(/Hide everything from Zofia K\./, /^Hid everything/);
   expect(reader.getEvents()).toEqual([]);
 
   await openLink(reader.phone, { target: 'settings' });
   await press(/Hidden events/);
-  await press('Restore: Zofia K.');
+  await pressForToast('Restore: Zofia K.', 'Restored');
 
   expect(screen.getByText('Nothing hidden')).toBeOnTheScreen();
   expect(reader.getEvents()).toHaveLength(1);
@@ -121,8 +121,7 @@ it('deletes the shared data from Settings and reports the count', async () => {
   await openLink(author.phone, { target: 'settings' });
 
   await press(/Delete my shared data/);
-  await press('Delete');
+  await pressForToast('Delete', 'Deleted 1 shared event.');
 
-  expect(await screen.findByText('Deleted 1 shared event.')).toBeOnTheScreen();
   expect(getPublished()).toEqual([]);
 });
