@@ -85,7 +85,7 @@ export const accounts: PolishTranslation<typeof english> = {
   },
   removal: {
     action: 'Usuń profil',
-    title: 'Usunąć profil {{name}}?',
+    title: 'Usunąć profil „{{name}}”?',
     message:
       'Oceny, wiadomości, pliki i własne wydarzenia tego profilu znikną z telefonu. W e-dzienniku nic się nie zmieni.',
     lastProfile: 'Zapisane dane logowania też zostaną usunięte.',
