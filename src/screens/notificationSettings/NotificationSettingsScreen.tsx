@@ -4,13 +4,13 @@ import { RowGroup, ScrollScreen, SwitchRow, Text } from '../../components';
 import { BackHeader } from '../../components/app/BackHeader';
 import { CHANGE_KIND_APPEARANCE } from '../../components/notifications/changeKindAppearance';
 import { NotificationPermissionBanner } from '../../components/notifications/NotificationPermissionBanner';
+import { useSaveSettings } from '../../components/settings/useSaveSettings';
 import { CHANGE_KINDS } from '../../domain/model';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { settingsChanged } from '../../store/settings/settingsSlice';
+import { useAppSelector } from '../../store/hooks';
 
 export function NotificationSettingsScreen() {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
+  const saveSettings = useSaveSettings();
   const notifyTypes = useAppSelector((state) => state.settings.notifyTypes);
 
   return (
@@ -24,9 +24,7 @@ export function NotificationSettingsScreen() {
             title={t(`notifications.settings.kinds.${kind}.title`)}
             detail={t(`notifications.settings.kinds.${kind}.detail`)}
             value={notifyTypes[kind]}
-            onChange={(isOn) =>
-              dispatch(settingsChanged({ notifyTypes: { ...notifyTypes, [kind]: isOn } }))
-            }
+            onChange={(isOn) => saveSettings({ notifyTypes: { ...notifyTypes, [kind]: isOn } })}
           />
         ))}
       </RowGroup>

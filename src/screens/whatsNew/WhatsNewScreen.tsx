@@ -52,7 +52,7 @@ export function WhatsNewScreen() {
         />
       }
     >
-      <SyncBanner />
+      <SyncBanner className="mx-4" />
       <ScreenList
         data={items}
         renderItem={renderItem}

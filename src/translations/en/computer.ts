@@ -19,7 +19,7 @@ export const computer = {
   linkedAt: 'Linked {{date}}',
   ownComputer: 'My own computer',
   ownComputerOn: 'Stays linked until you unlink it',
-  ownComputerOff: 'Otherwise the link ends with its tab, or after 8 hours',
+  ownComputerOff: 'The link ends when its tab closes, or after 8 hours',
   unlink: 'Unlink {{name}}',
   unlinked: 'Computer unlinked.',
   errors: {

@@ -22,7 +22,7 @@ export const computer: PolishTranslation<typeof english> = {
   linkedAt: 'Połączono {{date}}',
   ownComputer: 'To mój komputer',
   ownComputerOn: 'Pozostanie połączony, dopóki go nie odłączysz',
-  ownComputerOff: 'Inaczej odłączy się po zamknięciu karty lub po 8 godzinach',
+  ownComputerOff: 'Połączenie wygaśnie po zamknięciu karty lub po 8 godzinach',
   unlink: 'Odłącz: {{name}}',
   unlinked: 'Odłączono komputer.',
   errors: {
