@@ -54,7 +54,7 @@ export const scenarios: Scenario[] = [
     state: 'explanation',
     logins: [VULCAN_LOGINS.student],
     steps: ({ page, t }) =>
-      page.getByRole('button', { name: t('school.attendance.explanation.title') }).click(),
+      page.getByRole('button', { name: t('school.attendance.explanation.title') }).press('Enter'),
   },
   {
     ...attendance,

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
+import { COLORS } from '../../theme/colors';
 import { useTheme } from '../../theme/useTheme';
 import { getAttendanceLevel } from './attendanceAppearance';
 
@@ -14,7 +15,12 @@ const CIRCLE_PROPS = { cx: CENTER, cy: CENTER, r: RADIUS, strokeWidth: STROKE_WI
 /** Decorative: the hero card states the same percentage as text. */
 export function AttendanceRing({ percentage }: { percentage: number | null }) {
   const { colors } = useTheme();
-  const isNormal = getAttendanceLevel(percentage) === 'normal';
+  // The hero card is dark in both themes.
+  const levelColors = {
+    normal: colors.heroSuccess,
+    low: COLORS.dark.warning,
+    critical: colors.heroAccent,
+  };
   return (
     <View aria-hidden style={{ transform: [{ rotate: '-90deg' }] }}>
       <Svg width={SIZE} height={SIZE}>
@@ -22,7 +28,7 @@ export function AttendanceRing({ percentage }: { percentage: number | null }) {
         {percentage !== null && percentage > 0 && (
           <Circle
             {...CIRCLE_PROPS}
-            stroke={isNormal ? colors.heroSuccess : colors.heroAccent}
+            stroke={levelColors[getAttendanceLevel(percentage)]}
             strokeDasharray={[(CIRCUMFERENCE * percentage) / 100, CIRCUMFERENCE]}
           />
         )}

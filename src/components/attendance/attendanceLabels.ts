@@ -13,3 +13,10 @@ export function describeMargin({ status, lessonCount }: AbsenceMargin, t: TFunct
     ? t('school.attendance.margin.belowLimit', { count: lessonCount })
     : t(`school.attendance.margin.${status}`);
 }
+
+/** Like `describeMargin`, and names the risk below the limit too. */
+export function explainMargin(margin: AbsenceMargin, t: TFunction): string {
+  const description = describeMargin(margin, t);
+  if (margin.status !== 'belowLimit') return description;
+  return `${description}. ${t('school.attendance.margin.consequence')}`;
+}

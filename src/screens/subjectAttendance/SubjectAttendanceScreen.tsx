@@ -8,7 +8,7 @@ import { useMarkSeenOnLeave } from '../../components/app/useMarkSeenOnLeave';
 import { getAttendanceLevel } from '../../components/attendance/attendanceAppearance';
 import { AttendanceEntryRow } from '../../components/attendance/AttendanceEntryRow';
 import { AttendanceHero } from '../../components/attendance/AttendanceHero';
-import { describeMargin } from '../../components/attendance/attendanceLabels';
+import { explainMargin } from '../../components/attendance/attendanceLabels';
 import { ExplanationButton } from '../../components/attendance/ExplanationButton';
 import { UnexcusedBanner } from '../../components/attendance/UnexcusedBanner';
 import { ResourceListScreen } from '../../components/school/ResourceListScreen';
@@ -60,7 +60,7 @@ export function SubjectAttendanceScreen({ route }: RootScreenProps<'SubjectAtten
             {summary?.margin && (
               <Banner
                 variant={MARGIN_VARIANTS[getAttendanceLevel(summary.percentage)]}
-                message={describeMargin(summary.margin, t)}
+                message={explainMargin(summary.margin, t)}
               />
             )}
             <UnexcusedBanner days={findUnexcusedAbsences(absences)} />

@@ -46,8 +46,9 @@ export const school = {
         'Missing more than half of a subject’s lessons, even when excused, brings a risk of not being classified. The school decides.',
     },
     margin: {
-      belowLimit_one: '{{count}} missed lesson away from the 50% limit',
-      belowLimit_other: '{{count}} missed lessons away from the 50% limit',
+      belowLimit_one: '{{count}} more absence would reach the 50% limit',
+      belowLimit_other: '{{count}} more absences would reach the 50% limit',
+      consequence: 'Past it, there is a risk of not being classified.',
       atLimit: 'At the 50% limit: one more absence risks not being classified',
       pastLimit: 'Past the 50% limit: risk of not being classified',
     },

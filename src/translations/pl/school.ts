@@ -57,6 +57,7 @@ export const school: PolishTranslation<typeof english> = {
       belowLimit_few: 'Do progu 50% zostały {{count}} nieobecności',
       belowLimit_many: 'Do progu 50% zostało {{count}} nieobecności',
       belowLimit_other: 'Do progu 50% zostało {{count}} nieobecności',
+      consequence: 'Jego przekroczenie grozi nieklasyfikowaniem.',
       atLimit: 'Na progu 50%: kolejna nieobecność grozi nieklasyfikowaniem',
       pastLimit: 'Próg 50% przekroczony: ryzyko nieklasyfikowania',
     },

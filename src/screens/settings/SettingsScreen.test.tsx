@@ -1,0 +1,211 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Appearance, AppState } from 'react-native';
+
+import { LIBRUS_LOGINS } from '../../../dev/journals/librus/testLogins';
+import { PICKER_INPUT_TEST_ID } from '../../../test/fakes/fakeComponents';
+import { installSchoolDayClock, setClock } from '../../../test/support/clock';
+import { pressForToast } from '../../../test/support/pressForToast';
+import {
+  openLink,
+  press,
+  renderApp,
+  syncApp,
+  typeText,
+  waitUntilIdle,
+} from '../../../test/support/renderApp';
+import { createTestPhone } from '../../../test/support/testPhone';
+
+installSchoolDayClock();
+
+async function openSettings({
+  login = LIBRUS_LOGINS.student,
+  prepareDevice = (_device) => {},
+} = {}) {
+  const phone = await createTestPhone();
+  await phone.signIn(login);
+  prepareDevice(phone.device);
+  await renderApp(phone);
+  await openLink(phone, { target: 'settings' });
+  return phone;
+}
+
+async function readSettingsAfterRestart(phone) {
+  return (await phone.restart()).store.getState().settings;
+}
+
+async function pickTime(fieldName, time) {
+  await press(fieldName);
+  fireEvent.changeText(screen.getByTestId(PICKER_INPUT_TEST_ID), time);
+  await press(/^confirm$/i);
+}
+
+async function receiveGrade(phone) {
+  phone.journals.librus.getStudent('zofia').addGrade({ subject: 'Chemia', value: '5' });
+  await syncApp(phone);
+  return phone.device.notifications.scheduled.findLast(({ type }) => type === 'grade');
+}
+
+async function receiveLuckyNumber(phone, luckyNumber) {
+  phone.journals.librus.getStudent('zofia').setLuckyNumber(luckyNumber);
+  await syncApp(phone);
+  return phone.device.notifications.scheduled.filter(({ type }) => type === 'luckyNumber');
+}
+
+it('applies and stores the theme and the language', async () => {
+  const phone = await openSettings();
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+
+  await press(/Theme/);
+  await press('Dark', 'radio');
+  await press(/Language/);
+  await press('Polski', 'radio');
+
+  expect(setColorScheme).toHaveBeenLastCalledWith('dark');
+  expect(screen.getByRole('heading', { name: 'Ustawienia' })).toBeOnTheScreen();
+  expect(await readSettingsAfterRestart(phone)).toMatchObject({ theme: 'dark', language: 'pl' });
+});
+
+it('applies and stores the sync interval', async () => {
+  const phone = await openSettings();
+
+  await press(/Every hour/);
+  await press('Every 2 hours', 'radio');
+
+  expect(phone.device.backgroundScheduler.intervalMinutes).toBe(120);
+  expect(await readSettingsAfterRestart(phone)).toMatchObject({ syncMinutes: 120 });
+});
+
+it('silences notifications between the picked times until the switch is off', async () => {
+  const phone = await openSettings();
+  await press(/From – to/);
+  await pickTime('From, 22:00', '00:01');
+  await pickTime('To, 07:00', '23:59');
+  await press('Done');
+  expect(await receiveGrade(phone)).toMatchObject({ silent: true });
+
+  await press('Night silence', 'switch');
+
+  expect(await receiveGrade(phone)).toMatchObject({ silent: false });
+  expect(await readSettingsAfterRestart(phone)).toMatchObject({
+    nightSilence: false,
+    silenceFrom: '00:01',
+    silenceTo: '23:59',
+  });
+});
+
+it('refuses equal night silence times', async () => {
+  const phone = await openSettings();
+  await press(/From – to/);
+
+  await pickTime('To, 07:00', '22:00');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/must be different times/);
+  expect(phone.store.getState().settings.silenceTo).toBe('07:00');
+});
+
+it('limits the lucky-number pop-up to the own number, and turns it off', async () => {
+  const phone = await openSettings();
+  const [{ registerNumber: number }] = phone.store.getState().accounts.profiles;
+
+  await press('Only my number', 'switch');
+  expect(await receiveLuckyNumber(phone, { date: '2027-01-18', number: number + 1 })).toEqual([]);
+  expect(await receiveLuckyNumber(phone, { date: '2027-01-19', number })).toHaveLength(1);
+  await press('Lucky number pop-up', 'switch');
+
+  expect(await receiveLuckyNumber(phone, { date: '2027-01-20', number })).toHaveLength(1);
+  expect(await readSettingsAfterRestart(phone)).toMatchObject({
+    luckyPopup: false,
+    luckyPopupOnlyOwnNumber: true,
+  });
+});
+
+it('redraws the widget for the chosen profile, and stores the choice', async () => {
+  const phone = await openSettings({ login: LIBRUS_LOGINS.konto });
+  const { redrawCount } = phone.device.widgetHost;
+
+  await press(/Widget profile/);
+  await press(/Jan Kowalski/, 'radio');
+
+  const { widgetProfileId } = await readSettingsAfterRestart(phone);
+  expect(phone.getProfile(widgetProfileId).studentName).toBe('Jan Kowalski');
+  expect(phone.device.widgetHost.redrawCount).toBeGreaterThan(redrawCount);
+});
+
+it('hides the widget profile on a platform without the widget', async () => {
+  await openSettings({ prepareDevice: (device) => (device.widgetHost = null) });
+
+  expect(screen.getByText('Bell offset')).toBeOnTheScreen();
+  expect(screen.queryByText('Widget profile')).toBeNull();
+});
+
+it('shows the denied-permission hint until the user returns with the permission', async () => {
+  const phone = await openSettings({
+    prepareDevice: (device) => (device.notifications.permission = 'denied'),
+  });
+  await press('Open system settings');
+  expect(phone.device.links.settingsOpenCount).toBe(1);
+
+  phone.device.notifications.permission = 'granted';
+  const [, onAppStateChange] = jest.mocked(AppState.addEventListener).mock.lastCall;
+  await act(async () => onAppStateChange('active'));
+  await waitUntilIdle(phone);
+
+  expect(screen.queryByText('Open system settings')).toBeNull();
+});
+
+it('reports a failed save, and stores the setting on Retry', async () => {
+  const phone = await openSettings();
+  phone.device.keyValueStorage.failWritesAfter(0);
+  await pressForToast('Night silence', /Couldn’t save the setting/, 'switch');
+
+  phone.device.keyValueStorage.restoreWrites();
+  await press('Retry');
+
+  expect(await readSettingsAfterRestart(phone)).toMatchObject({ nightSilence: false });
+});
+
+describe('bell offset', () => {
+  async function openBellOffset() {
+    const phone = await openSettings();
+    await press(/Bell offset/);
+    return phone;
+  }
+
+  it('stores a typed and stepped value', async () => {
+    const phone = await openBellOffset();
+
+    await typeText('Offset in seconds', ' −12 ');
+    await press('One second later');
+    await press('Save');
+
+    expect(await screen.findByRole('button', { name: 'Bell offset' })).toHaveTextContent(/−11 s/);
+    expect(await readSettingsAfterRestart(phone)).toMatchObject({ bellOffsetSec: -11 });
+  });
+
+  it('refuses a value beyond 300 seconds', async () => {
+    const phone = await openBellOffset();
+
+    await typeText('Offset in seconds', '301');
+    await press('Save');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/whole number from −300 to 300/);
+    expect(phone.store.getState().settings.bellOffsetSec).toBe(0);
+  });
+
+  it('is not measured in the middle of a lesson', async () => {
+    await openBellOffset();
+
+    await press('The bell is ringing now');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/offset is unchanged/);
+  });
+
+  it('is measured from the nearest lesson boundary', async () => {
+    setClock('2027-01-13 08:45:17');
+    const phone = await openBellOffset();
+
+    await pressForToast('The bell is ringing now', /now \+17 s/);
+
+    expect(await readSettingsAfterRestart(phone)).toMatchObject({ bellOffsetSec: 17 });
+  });
+});
