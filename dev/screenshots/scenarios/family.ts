@@ -3,7 +3,7 @@ import { VULCAN_LOGINS } from '../../journals/vulcan/testLogins';
 import type { Scenario, StepContext } from '../scenario';
 
 async function openFamilyView({ page, t }: StepContext) {
-  await page.getByRole('button', { name: /Zofia Kowalska/ }).click();
+  await page.getByRole('button', { name: /Zofia Kowalska/ }).press('Enter');
   await page.getByText(t('accounts.header.familyView')).click();
 }
 

@@ -12,12 +12,18 @@ function drawOwnLuckyNumber(date: string) {
 }
 
 export const scenarios: Scenario[] = [
-  { ...home, state: 'inLesson', isMain: true },
+  {
+    ...home,
+    state: 'inLesson',
+    isMain: true,
+    prepare: ({ journals }) =>
+      journals.librus.getStudent('zofia').setLuckyNumber({ date: '2027-01-13', number: 9 }),
+  },
   {
     ...home,
     state: 'news',
     isMain: true,
-    height: 2000,
+    height: 1750,
     prepare({ journals }) {
       const student = journals.librus.getStudent('zofia');
       student.addGrade({ subject: 'Chemia', value: '5', weight: 3 });
@@ -26,7 +32,7 @@ export const scenarios: Scenario[] = [
   },
   { ...home, state: 'break', clock: '2027-01-13 10:48' },
   { ...home, state: 'beforeSchool', isMain: true, clock: '2027-01-13 06:40' },
-  { ...home, state: 'groups', clock: '2027-01-11 14:00' },
+  { ...home, state: 'groups', prepare: ({ setClock }) => setClock('2027-01-25 14:00') },
   { ...home, state: 'lessonsOver', clock: '2027-01-13 16:00' },
   { ...home, state: 'freeDay', clock: '2027-01-06 10:00' },
   { ...home, state: 'holidays', clock: '2027-02-02 10:00' },

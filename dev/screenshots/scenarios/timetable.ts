@@ -36,6 +36,22 @@ export const scenarios: Scenario[] = [
       student.substituteLesson({ date: '2027-01-15', slot: 2 }, { room: '31' });
     },
   },
+  {
+    ...timetable,
+    state: 'afterSwipe',
+    height: 960,
+    prepare: ({ journals }) =>
+      journals.librus
+        .getStudent('zofia')
+        .addHomework({ subject: 'Plastyka', date: '2027-01-19', topic: 'Martwa natura' }),
+    async steps({ page }) {
+      await page.mouse.move(320, 180);
+      await page.mouse.down();
+      await page.mouse.move(120, 184, { steps: 10 });
+      await page.mouse.up();
+      await page.getByRole('heading', { name: /^18–22/ }).waitFor();
+    },
+  },
   { ...timetable, state: 'freeDay', link: 'kajet://timetable?date=2027-01-06' },
   { ...timetable, state: 'holidays', link: 'kajet://timetable?date=2027-02-03' },
   { ...timetable, state: 'empty', link: 'kajet://timetable?date=2027-07-14' },

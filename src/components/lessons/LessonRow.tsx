@@ -25,7 +25,7 @@ interface LessonRowProps {
 function LessonTimes({ lesson }: { lesson: Lesson }) {
   const { formatTime } = useFormatters();
   return (
-    <View className="min-w-10">
+    <View className="min-w-11">
       <Text variant="label" isTabular className="font-bold">
         {formatTime(lesson.startTime)}
       </Text>

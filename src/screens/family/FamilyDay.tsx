@@ -22,7 +22,7 @@ import { useFormatters } from '../../translations/useFormatters';
 /** When one child's lessons start and end on `date`, with that day's changes and tests. */
 export function FamilyDay({ date }: { date: DateString }) {
   const { t } = useTranslation();
-  const { formatDayHeading } = useFormatters();
+  const { formatDayHeading, formatShortDate, formatTime } = useFormatters();
   const { formatTimeRange } = useLessonFormatters();
   const profileId = useProfileId();
   const today = useToday();
@@ -42,7 +42,10 @@ export function FamilyDay({ date }: { date: DateString }) {
     .filter(({ state }) => state !== 'normal')
     .map((lesson) => {
       const state = getDisplayedState(lesson);
-      const label = `${t(`common.lessonStates.${state}`)}: ${lesson.subject}`;
+      const position = lesson.movedTo
+        ? t('timetable.movedToShort', { date: formatShortDate(lesson.movedTo.date) })
+        : formatTime(lesson.startTime);
+      const label = `${t(`common.lessonStates.${state}`)}: ${lesson.subject}, ${position}`;
       return { label, tint: LESSON_STATE_TINTS[state], icon: LESSON_STATE_ICONS[state] };
     });
   const testTags = events

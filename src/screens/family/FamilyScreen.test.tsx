@@ -9,7 +9,7 @@ installSchoolDayClock();
 
 async function openFamilyView(phone: TestPhone) {
   await renderApp(phone);
-  await openTab('Timetable');
+  await openTab('Messages');
   await press(/^Switch profile/);
   await press('Family view');
 }
@@ -29,7 +29,7 @@ it('shows each child’s hours, changes, tests and news in that child’s card o
   const card = getCard(/^Zofia Kowalska/);
   expect(card.getByText('8:00–12:35')).toBeOnTheScreen();
   expect(card.getByText('8:00–14:35')).toBeOnTheScreen();
-  expect(card.getByText('Cancelled: Muzyka')).toBeOnTheScreen();
+  expect(card.getByText('Cancelled: Muzyka, 14:45')).toBeOnTheScreen();
   expect(card.getByText('Test: Chemia')).toBeOnTheScreen();
   expect(card.getByText('New: 1 grade, 1 event, 1 lesson change')).toBeOnTheScreen();
   expect(getCard(/^Jan Kowalski/).getByText('Nothing new')).toBeOnTheScreen();

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, RowGroup, SectionHeader } from '../../components';
 import { useProfileId } from '../../components/app/ProfileScope';
+import { ResourceNotice } from '../../components/app/ResourceNotice';
 import { useToday } from '../../components/app/useClock';
 import { useResourceStatus } from '../../components/app/useResourceStatus';
 import { LessonRow } from '../../components/lessons/LessonRow';
@@ -63,6 +64,7 @@ export const LessonsSection = memo(function LessonsSection() {
             navigation.navigate('Tabs', { screen: 'Timetable', params: { date: day?.date } }),
         }}
       />
+      {day && <ResourceNotice resource="lessons" weekStart={getWeekStart(day.date)} />}
       {day ? (
         <LessonList lessons={day.lessons} bellTime={day.date === today ? bellTime : null} />
       ) : (

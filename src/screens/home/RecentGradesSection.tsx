@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { RowGroup, SectionHeader } from '../../components';
 import { useProfileId } from '../../components/app/ProfileScope';
+import { ResourceNotice } from '../../components/app/ResourceNotice';
 import { useResourceStatus } from '../../components/app/useResourceStatus';
 import { GradeRow } from '../../components/grades/GradeRow';
 import { selectRecentGrades } from '../../store/grades/gradeSelectors';
@@ -27,6 +28,7 @@ export const RecentGradesSection = memo(function RecentGradesSection() {
           onPress: () => navigation.navigate('Tabs', { screen: 'Grades' }),
         }}
       />
+      {grades.length > 0 && <ResourceNotice resource="grades" />}
       {grades.length > 0 ? (
         <RowGroup>
           {grades.map((grade) => (

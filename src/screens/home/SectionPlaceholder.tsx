@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { Card, IconTile, ListRow, SkeletonRows } from '../../components';
-import { useIsSyncing } from '../../components/app/useRefresh';
+import { Card, IconButton, IconTile, ListRow, SkeletonRows } from '../../components';
+import { useIsSyncing, useRefresh } from '../../components/app/useRefresh';
 import type { ResourceStatus } from '../../domain/sync/resourceStatus';
 import type { IconName } from '../../theme/icons';
 
@@ -15,6 +15,7 @@ interface SectionPlaceholderProps {
 export function SectionPlaceholder({ status, emptyIcon, emptyTitle }: SectionPlaceholderProps) {
   const { t } = useTranslation();
   const isSyncing = useIsSyncing();
+  const { onRefresh } = useRefresh();
   if (isSyncing && (status.state === 'pending' || status.state === 'failed')) {
     return <SkeletonRows rowCount={3} />;
   }
@@ -45,6 +46,16 @@ export function SectionPlaceholder({ status, emptyIcon, emptyTitle }: SectionPla
         {...text}
         titleClassName="font-medium text-muted"
         leading={<IconTile icon={icon} tint="gray" />}
+        trailingControl={
+          status.state === 'failed' && (
+            <IconButton
+              variant="plain"
+              icon="refresh"
+              label={t('home.retrySection')}
+              onPress={onRefresh}
+            />
+          )
+        }
       />
     </Card>
   );

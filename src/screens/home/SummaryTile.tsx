@@ -31,7 +31,10 @@ export function SummaryTile({ icon, tint, value, label, ...cardProps }: SummaryT
         ) : (
           <IconTile icon={icon} tint={tint} size="small" />
         )}
-        <Text variant={isNarrowScreen ? 'section' : 'headline'} className="font-extrabold">
+        <Text
+          variant={isNarrowScreen ? 'section' : 'headline'}
+          className={value === MISSING_VALUE ? 'font-medium text-muted' : 'font-extrabold'}
+        >
           {value}
         </Text>
       </View>

@@ -158,6 +158,7 @@ describe('lesson detail', () => {
     await press('Add event');
     await typeText(/^Topic/, 'Kwasy');
     await press('Save');
+    await screen.findByText('Event saved');
     await waitUntilIdle(phone);
 
     const state = phone.store.getState();

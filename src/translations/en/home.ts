@@ -52,6 +52,7 @@ export const home = {
   grades: { title: 'Recent grades', open: 'All grades', empty: 'No grades yet' },
   events: { title: 'Next 7 days', open: 'Open the agenda', empty: 'Nothing planned' },
   notDownloaded: 'Not downloaded yet',
+  retrySection: 'Load again',
   lastSync: {
     title: 'Last sync',
     never: 'Not synced yet',

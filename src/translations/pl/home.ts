@@ -55,6 +55,7 @@ export const home: PolishTranslation<typeof english> = {
   grades: { title: 'Ostatnie oceny', open: 'Wszystkie oceny', empty: 'Nie ma jeszcze ocen' },
   events: { title: 'Najbliższe 7 dni', open: 'Otwórz terminarz', empty: 'Nic nie zaplanowano' },
   notDownloaded: 'Jeszcze nie pobrano',
+  retrySection: 'Wczytaj ponownie',
   lastSync: {
     title: 'Ostatnia synchronizacja',
     never: 'Jeszcze nie było',
