@@ -5,13 +5,13 @@ const POLL_INTERVAL_MS = 50;
 
 /** Repeats `assertCondition` until it stops throwing; rethrows its error after the timeout. */
 export async function waitUntil(assertCondition: () => unknown): Promise<void> {
-  const deadline = Date.now() + TIMEOUT_MS;
+  const deadline = performance.now() + TIMEOUT_MS;
   for (;;) {
     try {
       await assertCondition();
       return;
     } catch (error) {
-      if (Date.now() > deadline) throw error;
+      if (performance.now() > deadline) throw error;
       await delay(POLL_INTERVAL_MS);
     }
   }
