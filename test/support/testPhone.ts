@@ -65,7 +65,8 @@ async function startPhone(device: FakeDevice, journals: FakeJournals) {
   };
 }
 
-async function openPhone(device: FakeDevice, journals: FakeJournals): Promise<TestPhone> {
+/** Starts the app on `device`, from whatever it has stored. */
+export async function openPhone(device: FakeDevice, journals: FakeJournals): Promise<TestPhone> {
   return {
     ...(await startPhone(device, journals)),
     restart() {
