@@ -72,11 +72,9 @@ export const scenarios: Scenario[] = [
   {
     ...timetable,
     state: 'loading',
-    link: 'kajet://timetable?date=2027-01-18',
-    async steps({ journals, page, t }) {
-      journals.network.faultRules.push({ urlPattern: /Timetables/, fault: { kind: 'timeout' } });
-      await page.getByRole('button', { name: t('timetable.nextWeek') }).click();
-    },
+    link: UNSYNCED_WEEK_LINK,
+    prepare: ({ journals }) =>
+      journals.network.faultRules.push({ urlPattern: /Timetables/, fault: { kind: 'timeout' } }),
   },
   { ...lessonDetail, state: 'withEvent', isMain: true, steps: openLesson(/^Biologia.*10:55/) },
   {

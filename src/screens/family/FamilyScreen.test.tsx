@@ -3,13 +3,11 @@ import { screen, within } from '@testing-library/react-native';
 import { LIBRUS_LOGINS } from '../../../dev/journals/librus/testLogins';
 import { installSchoolDayClock } from '../../../test/support/clock';
 import { openTab, press, renderApp } from '../../../test/support/renderApp';
-import { createTestPhone, type TestPhone } from '../../../test/support/testPhone';
+import { createTestPhone } from '../../../test/support/testPhone';
 
 installSchoolDayClock();
 
-async function openFamilyView(phone: TestPhone) {
-  await renderApp(phone);
-  await openTab('Messages');
+async function openFamilyView() {
   await press(/^Switch profile/);
   await press('Family view');
 }
@@ -23,8 +21,9 @@ it('shows each child’s hours, changes, tests and news in that child’s card o
   student.addGrade({ subject: 'Chemia', value: '5' });
   student.addTest({ subject: 'Chemia', date: '2027-01-14', topic: 'Kwasy' });
   student.cancelLesson({ date: '2027-01-14', slot: 8 });
+  await renderApp(phone);
 
-  await openFamilyView(phone);
+  await openFamilyView();
 
   const card = getCard(/^Zofia Kowalska/);
   expect(card.getByText('8:00–12:35')).toBeOnTheScreen();
@@ -38,7 +37,9 @@ it('shows each child’s hours, changes, tests and news in that child’s card o
 it('switches the profile and returns to Home on a tap', async () => {
   const phone = await createTestPhone();
   await phone.signIn(LIBRUS_LOGINS.konto);
-  await openFamilyView(phone);
+  await renderApp(phone);
+  await openTab('Agenda');
+  await openFamilyView();
 
   await press(/^Jan Kowalski/);
 

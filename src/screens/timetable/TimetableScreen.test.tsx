@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
@@ -32,6 +32,12 @@ async function openTimetable(fontScale = 1) {
   await openTab('Timetable');
   await waitUntilIdle(phone);
   return { phone, student: phone.journals.librus.getStudent('zofia') };
+}
+
+/** A toast appears a frame after the press, so the wait must start with no gap in between. */
+async function pressAndWaitForToast(buttonName: string, message: string) {
+  fireEvent.press(screen.getByRole('button', { name: buttonName }));
+  await screen.findByText(message);
 }
 
 const queryLesson = (name: RegExp) => screen.queryByRole('button', { name });
@@ -90,8 +96,7 @@ it('syncs only the shown week on "Refresh this week"', async () => {
   student.cancelLesson({ date: '2027-01-14', slot: 2 });
   phone.journals.network.requests.length = 0;
 
-  await press('Refresh this week');
-  await screen.findByText('This week is up to date.');
+  await pressAndWaitForToast('Refresh this week', 'This week is up to date.');
 
   expect(queryLesson(/^Fizyka, Thursday, Lesson 2.*Cancelled/)).toBeOnTheScreen();
   const urls = phone.journals.network.requests.map(({ url }) => url);
@@ -157,8 +162,7 @@ describe('lesson detail', () => {
 
     await press('Add event');
     await typeText(/^Topic/, 'Kwasy');
-    await press('Save');
-    await screen.findByText('Event saved');
+    await pressAndWaitForToast('Save', 'Event saved');
     await waitUntilIdle(phone);
 
     const state = phone.store.getState();

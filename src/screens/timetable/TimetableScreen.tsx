@@ -50,12 +50,14 @@ export function TimetableScreen({ navigation, route }: TabScreenProps<'Timetable
       isRefreshing={isRefreshing}
       onRefresh={hasTimetable ? onRefresh : undefined}
       header={
-        <WeekBar
-          weekStart={weekStart}
-          isDefaultWeek={weekStart === getWeekStart(defaultDate)}
-          onStep={stepWeek}
-          onReset={() => navigation.setParams({ date: undefined })}
-        />
+        features.includes('lessons') && (
+          <WeekBar
+            weekStart={weekStart}
+            isDefaultWeek={weekStart === getWeekStart(defaultDate)}
+            onStep={stepWeek}
+            onReset={() => navigation.setParams({ date: undefined })}
+          />
+        )
       }
     >
       <WeekSwipeArea weekStart={weekStart} onStep={stepWeek}>
