@@ -7,8 +7,8 @@ import {
   createMailboxPhone,
   MAILBOX_SYSTEMS,
 } from '../support/mailboxSystems';
-import { openMessagesTab } from '../support/messageSteps';
-import { press, renderApp, waitUntilIdle } from '../support/renderApp';
+import { openMessagesTab, pressAndAwaitRequests } from '../support/messageSteps';
+import { renderApp } from '../support/renderApp';
 
 const OPENED_FILE = { path: expect.stringMatching(/\/Nuty\.pdf$/), mimeType: 'application/pdf' };
 
@@ -20,19 +20,16 @@ describe.each(MAILBOX_SYSTEMS)('an attachment of a $name message', (system) => {
     await renderApp(phone);
     await openMessagesTab(phone);
     expect(system.getOpenCount(phone.journals)).toBe(0);
-    await press(/^Unread, .*Próba chóru/);
-    await waitUntilIdle(phone);
+    await pressAndAwaitRequests(phone, /^Unread, .*Próba chóru/);
     return phone;
   }
 
   it('Acceptance 10: it opens, and a second tap opens it without a download', async () => {
     const phone = await openMessage();
-    await press('Download Nuty.pdf');
-    await waitUntilIdle(phone);
+    await pressAndAwaitRequests(phone, 'Download Nuty.pdf');
     expect(phone.device.files.openedFiles).toEqual([OPENED_FILE]);
 
-    await press('Open Nuty.pdf');
-    await waitUntilIdle(phone);
+    await pressAndAwaitRequests(phone, 'Open Nuty.pdf');
     expect(phone.device.files.openedFiles).toEqual([OPENED_FILE, OPENED_FILE]);
     expect(system.getDownloadCount(phone.journals)).toBe(1);
     expect(system.getOpenCount(phone.journals)).toBe(1);
@@ -41,13 +38,12 @@ describe.each(MAILBOX_SYSTEMS)('an attachment of a $name message', (system) => {
   it('offers Retry after a failed download', async () => {
     const phone = await openMessage();
     addFault(phone, system.downloadUrlPattern, { kind: 'droppedConnection' });
-    await press('Download Nuty.pdf');
+    await pressAndAwaitRequests(phone, 'Download Nuty.pdf');
     expect(await screen.findByText('Couldn’t download the file.')).toBeOnTheScreen();
     expect(phone.device.files.bytesByPath.size).toBe(0);
 
     clearFaults(phone);
-    await press('Retry');
-    await waitUntilIdle(phone);
+    await pressAndAwaitRequests(phone, 'Retry');
     expect(phone.device.files.openedFiles).toEqual([OPENED_FILE]);
   });
 });

@@ -3,7 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { LIBRUS_LOGINS } from '../../dev/journals/librus/testLogins';
 import { VULCAN_LOGINS } from '../../dev/journals/vulcan/testLogins';
 import { installSchoolDayClock } from '../support/clock';
-import { openTab, press, renderApp, waitUntilIdle } from '../support/renderApp';
+import { pressAndAwaitRequests } from '../support/messageSteps';
+import { press, renderApp } from '../support/renderApp';
 import { createTestPhone } from '../support/testPhone';
 
 const TODAY = '2027-01-13';
@@ -54,8 +55,7 @@ function addMarkedRecords(phone, child) {
 async function expectOnlyRecordsOf(phone, child, otherChild) {
   const otherPattern = new RegExp(otherChild.marker);
   for (const [tabName, texts] of Object.entries(getExpectedTexts(child.marker))) {
-    await openTab(tabName);
-    await waitUntilIdle(phone);
+    await pressAndAwaitRequests(phone, new RegExp(`^${tabName}`), 'tab');
     for (const text of texts) expect(await screen.findAllByText(new RegExp(text))).not.toEqual([]);
     expect(screen.queryAllByText(otherPattern, { includeHiddenElements: true })).toEqual([]);
     expect(screen.queryAllByLabelText(otherPattern, { includeHiddenElements: true })).toEqual([]);
@@ -84,8 +84,7 @@ it.each([
     await expectOnlyRecordsOf(phone, firstChild, secondChild);
 
     await press(/^Switch profile/);
-    await press(new RegExp(secondChild.name), 'radio');
-    await waitUntilIdle(phone);
+    await pressAndAwaitRequests(phone, new RegExp(secondChild.name), 'radio');
     await expectOnlyRecordsOf(phone, secondChild, firstChild);
   },
 );

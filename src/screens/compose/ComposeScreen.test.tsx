@@ -1,7 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { installSchoolDayClock } from '../../../test/support/clock';
-import { openMessagesTab, writeMessage } from '../../../test/support/messageSteps';
+import {
+  openMessagesTab,
+  pressAndAwaitRequests,
+  writeMessage,
+} from '../../../test/support/messageSteps';
 import {
   addFault,
   clearFaults,
@@ -34,12 +38,10 @@ describe.each(MAILBOX_SYSTEMS)('Compose on $name', (system) => {
     const { phone, student, tutor } = await openApp(system);
     await writeMessage(phone, tutor.name, 'Pytanie o ćwiczenia', TEXT);
     const sendButton = screen.getByRole('button', { name: 'Send' });
-    await act(async () => {
-      fireEvent.press(sendButton);
-      fireEvent.press(sendButton);
-    });
-    await waitUntilIdle(phone);
-    await press('Sent', 'tab');
+    fireEvent.press(sendButton);
+    fireEvent.press(sendButton);
+    await screen.findByText('Message sent');
+    await pressAndAwaitRequests(phone, 'Sent', 'tab');
     await press(/Pytanie o ćwiczenia/);
     await waitUntilIdle(phone);
 
@@ -54,8 +56,7 @@ describe.each(MAILBOX_SYSTEMS)('Compose on $name', (system) => {
     await openLink(phone, { target: 'message', recordId: messageId });
     await press('Reply');
     await typeText('Message', TEXT);
-    await press('Send');
-    await waitUntilIdle(phone);
+    await pressAndAwaitRequests(phone, 'Send');
 
     expect(student.getSentMessages()).toEqual([
       {
@@ -148,7 +149,6 @@ it('warns before sending again after an unconfirmed attempt', async () => {
   expect(await screen.findByText('Send it again?')).toBeOnTheScreen();
   expect(student.getSentMessages()).toEqual([]);
 
-  await press('Send again');
-  await waitUntilIdle(phone);
+  await pressAndAwaitRequests(phone, 'Send again');
   expect(student.getSentMessages()).toHaveLength(1);
 });

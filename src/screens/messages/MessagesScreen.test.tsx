@@ -9,7 +9,7 @@ import {
   LIBRUS_MAILBOX,
   VULCAN_MAILBOX,
 } from '../../../test/support/mailboxSystems';
-import { openMessagesTab } from '../../../test/support/messageSteps';
+import { openMessagesTab, pressAndAwaitRequests } from '../../../test/support/messageSteps';
 import {
   press,
   renderApp,
@@ -46,8 +46,7 @@ it('offers Retry below the list when an older page fails', async () => {
   expect(await screen.findByText('Couldn’t load older messages.')).toBeOnTheScreen();
 
   clearFaults(phone);
-  await press('Retry');
-  await waitUntilIdle(phone);
+  await pressAndAwaitRequests(phone, 'Retry');
   expect(phone.getRecords(profileId, 'inbox').length).toBeGreaterThan(50);
   expect(screen.queryByText('Couldn’t load older messages.')).toBeNull();
 });

@@ -56,6 +56,22 @@ describe.each(MAILBOX_SYSTEMS)('the $name mailbox', (system) => {
     expect(phone.journals.network.requests).toEqual([]);
   });
 
+  it('keeps a message read when a sync listed it just before it was opened', async () => {
+    const { phone, profileId, messageId } = await createMailboxPhone(system);
+    const { sendRequest } = phone.journals;
+    jest.spyOn(phone.journals, 'sendRequest').mockImplementation(async (request, options) => {
+      const response = await sendRequest(request, options);
+      if (/inbox\/messages\?|messages\/received/.test(request.url)) {
+        await phone.services.messages.openMessage(profileId, messageId);
+      }
+      return response;
+    });
+    await phone.sync();
+
+    expect(system.getOpenCount(phone.journals)).toBe(1);
+    expect(selectMessage(phone.store.getState(), profileId, messageId).isRead).toBe(true);
+  });
+
   it('leaves a message unread when opening it fails', async () => {
     const { phone, profileId, messageId } = await createMailboxPhone(system);
     addFault(phone, /./, { kind: 'droppedConnection' });

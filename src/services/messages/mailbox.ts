@@ -11,7 +11,7 @@ import { mergeCollection } from '../../store/journal/journalThunks';
 import { selectMessage, selectMessageBody } from '../../store/messages/messageSelectors';
 import type { ProfileConnection } from '../accounts/sessionPool';
 import type { ServiceContext } from '../serviceContext';
-import type { JournalSyncService } from '../sync/journalSyncService';
+import { getSyncQueryKey, type JournalSyncService } from '../sync/journalSyncService';
 import type { RequestFailure } from './requestFailure';
 
 function isFresh(scope: ScopeState | undefined): scope is ScopeState {
@@ -31,6 +31,14 @@ export function createMailbox(
     });
   }
 
+  async function markAsRead(profileId: string, messageId: string): Promise<void> {
+    const message = selectMessage(store.getState(), profileId, messageId);
+    if (message) {
+      store.dispatch(mergeCollection(profileId, message.folder, [{ ...message, isRead: true }]));
+    }
+    await persistence.saveAll();
+  }
+
   async function fetchMessage(profileId: string, messageId: string) {
     await persistence.loadJournal(profileId);
     store.dispatch(changesSeen({ profileId, kind: 'message', recordIds: [messageId] }));
@@ -42,8 +50,11 @@ export function createMailbox(
     const { session, context, runRequest } = await sessions.connectProfile(profileId);
     const body = await runRequest(() => session.openMessage(context, message, storedBody));
     store.dispatch(mergeCollection(profileId, 'messageBodies', [body]));
-    store.dispatch(mergeCollection(profileId, message.folder, [{ ...message, isRead: true }]));
-    await persistence.saveAll();
+    // A running sync can have listed the message as unread, and store that list later.
+    if (queryClient.isFetching({ queryKey: getSyncQueryKey(profileId, 'full') }) > 0) {
+      void journalSync.syncProfile(profileId, false).then(() => markAsRead(profileId, messageId));
+    }
+    await markAsRead(profileId, messageId);
     return null;
   }
 
