@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { AttendanceTotals } from '../../domain/attendance/attendanceSummary';
+import { useIsLargeText } from '../../theme/useIsLargeText';
 import { useFormatters } from '../../translations/useFormatters';
 import { HeroCard } from '../layout/HeroCard';
 import { Text } from '../text/Text';
@@ -16,6 +17,7 @@ export function AttendanceHero({
 }: PeriodProps & { totals: AttendanceTotals }) {
   const { t } = useTranslation();
   const { formatPercent } = useFormatters();
+  const isLargeText = useIsLargeText();
   return (
     <HeroCard className="gap-2">
       <View className="flex-row items-center gap-3">
@@ -25,10 +27,11 @@ export function AttendanceHero({
         </View>
         <AttendanceRing percentage={percentage} />
       </View>
-      <View className="flex-row flex-wrap justify-between gap-x-2 gap-y-1">
+      <View className="flex-row flex-wrap justify-between gap-y-1">
         {COUNTED_TYPES.map((type) => (
           <View
             key={type}
+            className={isLargeText ? 'w-1/2' : 'pr-1'}
             accessible
             aria-label={`${t(`school.attendance.types.${type}`)}: ${countsByType[type]}`}
           >

@@ -22,7 +22,7 @@ export const school: PolishTranslation<typeof english> = {
     },
     totals: {
       present: 'Obecności',
-      late: 'Spóźnienia',
+      late: 'Spóźn.',
       excused: 'Uspr.',
       absent: 'Nieuspr.',
     },
@@ -76,7 +76,7 @@ export const school: PolishTranslation<typeof english> = {
   },
   calendar: {
     title: 'Eksport do kalendarza',
-    detail: 'Plan lekcji i terminarz w pliku .ics',
+    detail: 'Plan i terminarz w pliku\u00A0.ics',
     message:
       'Plik zawiera pobrane lekcje i terminarz od tego tygodnia. To kopia: po zmianach wyeksportuj go ponownie.',
     lessons: 'Plan lekcji',
