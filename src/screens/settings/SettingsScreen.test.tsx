@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Appearance, AppState } from 'react-native';
 
 import { LIBRUS_LOGINS } from '../../../dev/journals/librus/testLogins';
@@ -184,7 +184,10 @@ describe('bell offset', () => {
 
     await typeText('Offset in seconds', ' −12 ');
     await press('One second later');
-    await press('Save');
+    fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+    await waitFor(() =>
+      expect(screen.queryByText('Set it at school', { includeHiddenElements: true })).toBeNull(),
+    );
     await waitForTransition();
 
     expect(await screen.findByRole('button', { name: 'Bell offset' })).toHaveTextContent(/−11 s/);
