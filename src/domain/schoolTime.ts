@@ -1,5 +1,9 @@
-import { addDays, differenceInCalendarDays, format, parseISO, startOfISOWeek } from 'date-fns';
-import { fromZonedTime } from 'date-fns-tz';
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import { startOfISOWeek } from 'date-fns/startOfISOWeek';
+import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
 
 import type { DateRange, DateString, DateTimeString, TimeString, Timestamp } from './model';
 

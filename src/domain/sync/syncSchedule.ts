@@ -1,4 +1,4 @@
-import { isWeekend } from 'date-fns';
+import { isWeekend } from 'date-fns/isWeekend';
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 
 import type { DateString, FreeDay, ScopeState, SyncInterval, Timestamp } from '../model';

@@ -1,4 +1,4 @@
-import { minutesToMilliseconds } from 'date-fns';
+import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
 
 import { createDataApi, isDataSessionExpired } from '../api/dataApi';
 import { createMessagesApi } from '../messages/messagesApi';

@@ -1,4 +1,4 @@
-import { minutesToMilliseconds } from 'date-fns';
+import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
 
 import type { HttpClient } from '../../http/httpClient';
 import type { SessionStorage } from '../../journalAdapter';

@@ -1,4 +1,4 @@
-import { isSunday } from 'date-fns';
+import { isSunday } from 'date-fns/isSunday';
 import { z } from 'zod';
 
 import type { DateString, LuckyNumber } from '../../../domain/model';
