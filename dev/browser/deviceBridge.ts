@@ -10,7 +10,7 @@ import { performExchange } from '../server/exchange';
 import type { BridgeSettings, CloudCallResult } from './pageBridge';
 
 /** Returns what the device has stored, as the entries of the page's `localStorage`. */
-export function getLocalStorageEntries({ keyValueStorage, secureStorage, files }: FakeDevice) {
+function getLocalStorageEntries({ keyValueStorage, secureStorage, files }: FakeDevice) {
   const { keyValue, secure, files: filePrefix } = STORAGE_PREFIXES;
   return [
     ...[...keyValueStorage.values].map(([key, value]) => ({ name: keyValue + key, value })),
@@ -20,6 +20,23 @@ export function getLocalStorageEntries({ keyValueStorage, secureStorage, files }
       value: fromUint8Array(bytes),
     })),
   ];
+}
+
+/**
+ * Fills `localStorage` from `device` at the first page load. Playwright's `storageState` closes the
+ * page that wrote the entries at once, and Chromium then sometimes drops the last of them.
+ */
+export async function seedLocalStorage(
+  context: BrowserContext,
+  origin: string,
+  device: FakeDevice,
+) {
+  await context.addInitScript(
+    `if (location.origin === ${JSON.stringify(origin)} && localStorage.length === 0) {
+      const entries = ${JSON.stringify(getLocalStorageEntries(device))};
+      for (const { name, value } of entries) localStorage.setItem(name, value);
+    }`,
+  );
 }
 
 async function callCloud(

@@ -3,9 +3,9 @@ import type { Browser, Page, Request, ViewportSize } from 'playwright-core';
 
 import type { Language } from '../../src/domain/model';
 import type { FakeDevice } from '../../test/fakes/fakeDevice';
-import { JOURNAL_SERVER_URL } from '../addresses';
+import { FONT_SCALE_PARAMETER, JOURNAL_SERVER_URL } from '../addresses';
 import { LINK_PARAMETER } from '../device/browserLinks';
-import { bridgeDevice, getLocalStorageEntries } from './deviceBridge';
+import { bridgeDevice, seedLocalStorage } from './deviceBridge';
 
 const LOCALES = { pl: 'pl-PL', en: 'en-GB' };
 const ACTION_TIMEOUT_MS = 20_000;
@@ -22,6 +22,7 @@ export interface AppPageOptions {
   language: Language;
   viewport: ViewportSize;
   link?: string;
+  fontScale?: number;
 }
 
 export interface AppPage {
@@ -78,9 +79,10 @@ async function emulateSafeArea(page: Page, { width }: ViewportSize): Promise<voi
 
 /** Opens the dev entry in a new context, at this process's time. The caller closes the context. */
 export async function openAppPage(browser: Browser, options: AppPageOptions): Promise<AppPage> {
-  const { appUrl, device, language, viewport, link } = options;
+  const { appUrl, device, language, viewport, link, fontScale } = options;
   const url = new URL(appUrl);
   if (link) url.searchParams.set(LINK_PARAMETER, link);
+  if (fontScale) url.searchParams.set(FONT_SCALE_PARAMETER, String(fontScale));
 
   const context = await browser.newContext({
     viewport,
@@ -88,15 +90,12 @@ export async function openAppPage(browser: Browser, options: AppPageOptions): Pr
     locale: LOCALES[language],
     timezoneId: 'Europe/Warsaw',
     reducedMotion: 'reduce',
-    storageState: {
-      cookies: [],
-      origins: [{ origin: url.origin, localStorage: getLocalStorageEntries(device) }],
-    },
   });
   context.setDefaultTimeout(ACTION_TIMEOUT_MS);
   await context.clock.install({ time: Date.now() });
   // An unanswered socket keeps a development server from reloading the page.
   await context.routeWebSocket(/./, () => undefined);
+  await seedLocalStorage(context, url.origin, device);
   await bridgeDevice(context, device);
 
   const page = await context.newPage();
