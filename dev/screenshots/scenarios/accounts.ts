@@ -8,9 +8,8 @@ const FAMILY_LOGINS = [LIBRUS_LOGINS.konto, LIBRUS_LOGINS.longName, VULCAN_LOGIN
 const createProfileLink = ({ profileIds }: PreparationContext) =>
   formatDeepLink({ target: 'profile', profileId: profileIds[0] });
 
-/** In a browser with safe-area insets, the empty toast container would intercept a mouse click. */
 function pressButton({ page }: StepContext, name: string) {
-  return page.getByRole('button', { name }).last().dispatchEvent('click');
+  return page.getByRole('button', { name }).last().click();
 }
 
 async function submitForm(context: StepContext, values: string[]) {

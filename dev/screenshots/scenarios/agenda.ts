@@ -56,9 +56,8 @@ async function shareOffline(context: PreparationContext) {
   await saveOwnEvent(context, true);
 }
 
-/** In a browser with safe-area insets, the empty toast container covers some controls. */
 function pressControl({ page }: StepContext, role: 'button' | 'tab' | 'radio', name: string) {
-  return page.getByRole(role, { name }).last().dispatchEvent('click');
+  return page.getByRole(role, { name }).last().click();
 }
 
 function pressButton(context: StepContext, name: string) {

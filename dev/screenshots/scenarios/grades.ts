@@ -74,7 +74,7 @@ const gradesScenarios: Scenario[] = [
     state: 'earlierYear',
     prepare: startNextSchoolYear,
     async steps(context) {
-      await context.page.getByRole('radio', { name: '2026/27' }).dispatchEvent('click');
+      await context.page.getByRole('radio', { name: '2026/27' }).click();
       await openSubject('Biologia')(context);
     },
   },

@@ -26,9 +26,8 @@ function disconnectPhone({ phone }: PreparationContext) {
   phone.device.connectivity.setIsOnline(false);
 }
 
-/** In a browser with safe-area insets, the empty toast container would intercept a mouse click. */
 function pressButton({ page }: StepContext, name: string) {
-  return page.getByRole('button', { name }).last().dispatchEvent('click');
+  return page.getByRole('button', { name }).last().click();
 }
 
 async function saveDrafts({ phone, profileIds: [profileId = ''] }: PreparationContext) {

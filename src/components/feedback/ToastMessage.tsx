@@ -1,3 +1,4 @@
+import { useLayoutEffect } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { FLOATING_SHADOW } from '../../theme/shape';
@@ -8,9 +9,20 @@ interface ToastMessageProps {
   message: string;
   action?: ButtonAction;
   onDismiss: () => void;
+  onVisibilityChange: (isVisible: boolean) => void;
 }
 
-export function ToastMessage({ message, action, onDismiss }: ToastMessageProps) {
+export function ToastMessage({
+  message,
+  action,
+  onDismiss,
+  onVisibilityChange,
+}: ToastMessageProps) {
+  useLayoutEffect(() => {
+    onVisibilityChange(true);
+    return () => onVisibilityChange(false);
+  }, [onVisibilityChange]);
+
   return (
     <View
       className="my-1 min-h-[52px] w-[92%] max-w-md flex-row items-center gap-3 rounded-button bg-hero px-4"
@@ -23,6 +35,8 @@ export function ToastMessage({ message, action, onDismiss }: ToastMessageProps) 
         <Pressable
           role="button"
           aria-label={action['aria-label']}
+          // On iOS the library's swipe would take over a tap that moves by any distance.
+          cancelable={false}
           onPress={() => {
             onDismiss();
             action.onPress();

@@ -1,5 +1,12 @@
-import { createContext, type PropsWithChildren, useContext, useMemo, useRef } from 'react';
-import { AccessibilityInfo, Keyboard } from 'react-native';
+import {
+  createContext,
+  type PropsWithChildren,
+  useContext,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
+import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import ToastContainer from 'react-native-toast-notifications';
@@ -20,12 +27,19 @@ interface AppToast {
   showToast: (message: string, action?: ButtonAction) => void;
 }
 
+const styles = StyleSheet.create({
+  layer: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+  // The library pads even an empty container by the safe-area insets, and that padding takes touches.
+  emptyLayer: { zIndex: -1 },
+});
+
 const ToastContext = createContext<AppToast | null>(null);
 
 export function ToastProvider({ children }: PropsWithChildren) {
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
   const containerRef = useRef<ToastContainer>(null);
+  const [isToastVisible, setIsToastVisible] = useState(false);
 
   const appToast = useMemo<AppToast>(
     () => ({
@@ -46,19 +60,22 @@ export function ToastProvider({ children }: PropsWithChildren) {
   return (
     <ToastContext value={appToast}>
       {children}
-      <ToastContainer
-        ref={containerRef}
-        offsetTop={insets.top + EDGE_GAP}
-        offsetBottom={insets.bottom + TAB_BAR_HEIGHT + FLOATING_ACTION_HEIGHT + EDGE_GAP}
-        animationDuration={isMotionReduced ? 0 : 200}
-        renderToast={(toast) => (
-          <ToastMessage
-            message={String(toast.message)}
-            action={toast.data}
-            onDismiss={toast.onHide}
-          />
-        )}
-      />
+      <View style={[styles.layer, !isToastVisible && styles.emptyLayer]}>
+        <ToastContainer
+          ref={containerRef}
+          offsetTop={insets.top + EDGE_GAP}
+          offsetBottom={insets.bottom + TAB_BAR_HEIGHT + FLOATING_ACTION_HEIGHT + EDGE_GAP}
+          animationDuration={isMotionReduced ? 0 : 200}
+          renderToast={(toast) => (
+            <ToastMessage
+              message={String(toast.message)}
+              action={toast.data}
+              onDismiss={toast.onHide}
+              onVisibilityChange={setIsToastVisible}
+            />
+          )}
+        />
+      </View>
     </ToastContext>
   );
 }
