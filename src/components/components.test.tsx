@@ -89,9 +89,9 @@ describe('choices', () => {
       <Select label="Slot" options={OPTIONS} value={null} onChange={handler} />,
     );
     pressByRole('button', 'Slot, None');
-    pressByRole('radio', 'Lesson 0');
+    fireEvent.press(screen.getByText('Lesson 0'));
     expect(handler.mock.calls).toEqual([[0]]);
-    expect(screen.queryByRole('radio')).toBeNull();
+    expect(screen.queryByText('Lesson 0')).toBeNull();
   });
 
   it('closes an OptionSheet after a choice', async () => {

@@ -17,7 +17,6 @@ export { EmptyState, type EmptyStateVariant } from './feedback/EmptyState';
 export { ProgressBar } from './feedback/ProgressBar';
 export { SkeletonRows } from './feedback/SkeletonRows';
 export { ToastProvider, useAppToast } from './feedback/ToastProvider';
-export { DropdownList } from './fields/DropdownList';
 export { FieldMessage } from './fields/FieldMessage';
 export { NumberField } from './fields/NumberField';
 export { PickerField } from './fields/PickerField';

@@ -1,44 +1,32 @@
-import { useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { SelectList } from 'react-native-dropdown-select-list';
 
-import { SCREEN_MARGIN } from '../../theme/shape';
 import type { ChoiceProps } from '../controls/choiceProps';
-import { Divider } from '../lists/Divider';
-import { OptionRow, type OptionValue } from '../lists/OptionRow';
+import type { OptionValue } from '../lists/OptionRow';
+import { Text } from '../text/Text';
 
 const styles = StyleSheet.create({
   trigger: { display: 'none' },
-  list: { borderWidth: 0, marginTop: 0 },
-  item: { paddingHorizontal: 0, paddingVertical: 0 },
+  list: { borderWidth: 0, marginTop: 0, maxHeight: 300 },
+  item: { minHeight: 48, justifyContent: 'center', paddingHorizontal: 16 },
 });
 
 /**
- * The open list of `SelectList`. The library's trigger and items accept no accessibility props, so
- * the caller supplies the trigger and each item contains an `OptionRow`.
+ * The open list of `SelectList`, whose own trigger accepts no accessibility props. The library puts
+ * each item inside a Text. A view there is silent in VoiceOver, and Android scales its slot with the
+ * font size, so an item holds only text, which also states the selection.
  */
 export function DropdownList<Value extends OptionValue>({
-  label,
   options,
   value,
   onChange,
-  maxHeight = 300,
-}: ChoiceProps<Value> & { maxHeight?: number }) {
-  // The library renders an item inside a Text, where a view needs an explicit width.
-  const [rowWidth, setRowWidth] = useState(useWindowDimensions().width - 2 * SCREEN_MARGIN);
+}: Omit<ChoiceProps<Value>, 'label'>) {
   if (options.length === 0) return null;
 
   const items = options.map((option, index) => ({
     key: index,
     value: (
-      <View style={{ width: rowWidth }}>
-        <OptionRow
-          option={option}
-          isSelected={option.value === value}
-          onPress={() => onChange(option.value)}
-        />
-        {index < options.length - 1 && <Divider />}
-      </View>
+      <Text variant="rowTitle">{option.value === value ? `${option.label} ✓` : option.label}</Text>
     ),
   }));
 
@@ -48,20 +36,14 @@ export function DropdownList<Value extends OptionValue>({
   }
 
   return (
-    <View
-      role="radiogroup"
-      aria-label={label}
-      onLayout={(event) => setRowWidth(event.nativeEvent.layout.width)}
-    >
-      <SelectList
-        data={items}
-        setSelected={selectOption}
-        search={false}
-        dropdownShown
-        boxStyles={styles.trigger}
-        dropdownStyles={{ ...styles.list, maxHeight }}
-        dropdownItemStyles={styles.item}
-      />
-    </View>
+    <SelectList
+      data={items}
+      setSelected={selectOption}
+      search={false}
+      dropdownShown
+      boxStyles={styles.trigger}
+      dropdownStyles={styles.list}
+      dropdownItemStyles={styles.item}
+    />
   );
 }

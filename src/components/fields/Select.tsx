@@ -38,12 +38,7 @@ export function Select<Value extends OptionValue>({
       />
       {isExpanded && (
         <View className="mt-1.5 overflow-hidden rounded-field bg-surface">
-          <DropdownList
-            label={fieldProps.label}
-            options={options}
-            value={value}
-            onChange={selectValue}
-          />
+          <DropdownList options={options} value={value} onChange={selectValue} />
         </View>
       )}
     </View>

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
+import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Avatar, Divider, DropdownList, Icon, ListRow, Overlay } from '../../components';
+import { Avatar, Divider, Icon, ListRow, OptionRow, Overlay } from '../../components';
 import { ProfileStatusTag } from '../../components/accounts/ProfileStatusTag';
 import { describeStudent } from '../../components/accounts/studentDescription';
 import { useProfileId } from '../../components/app/ProfileScope';
@@ -32,11 +33,11 @@ function ActionRow({ icon, ...rowProps }: { icon: IconName; title: string; onPre
   );
 }
 
+/** `DropdownList` holds only text, and a row here has an avatar and a status tag. */
 function SwitcherRows({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { accounts, device } = useServices();
-  const { height } = useWindowDimensions();
   const activeProfileId = useProfileId();
   const profiles = useAppSelector(selectProfiles);
   const options = profiles.map((profile) => ({
@@ -61,15 +62,17 @@ function SwitcherRows({ onClose }: { onClose: () => void }) {
 
   return (
     <ScrollView bounces={false}>
-      {/* The margin cancels the list's fixed padding. */}
-      <View className="-my-2.5">
-        <DropdownList
-          label={t('accounts.header.switchProfile')}
-          options={options}
-          value={activeProfileId}
-          onChange={selectProfile}
-          maxHeight={height}
-        />
+      <View role="radiogroup" aria-label={t('accounts.header.switchProfile')}>
+        {options.map((option, index) => (
+          <Fragment key={option.value}>
+            {index > 0 && <Divider />}
+            <OptionRow
+              option={option}
+              isSelected={option.value === activeProfileId}
+              onPress={() => selectProfile(option.value)}
+            />
+          </Fragment>
+        ))}
       </View>
       {profiles.length > 1 && (
         <ActionRow
