@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -7,7 +7,7 @@ export interface ScreenProps {
   /** Pinned below the content and above the keyboard. */
   footer?: ReactNode;
   floatingAction?: ReactNode;
-  /** The edges to keep clear of system bars. A tab screen omits `bottom`: the tab bar covers it. */
+  /** The edges to keep clear of system bars. A tab screen has none: the navigator covers both. */
   edges?: readonly ('top' | 'bottom')[];
   children: ReactNode;
 }
@@ -23,14 +23,25 @@ export function Screen({
   const paddingTop = edges.includes('top') ? insets.top : 0;
   const paddingBottom = edges.includes('bottom') ? insets.bottom : 0;
 
+  const containerRef = useRef<View>(null);
+  const [topOffset, setTopOffset] = useState(0);
+
+  // KeyboardAvoidingView takes its position in its parent for its position in the window.
+  function measureTopOffset() {
+    if (edges.includes('top')) return;
+    containerRef.current?.measure((_x, _y, _width, _height, _pageX, pageY) => setTopOffset(pageY));
+  }
+
   // Edge-to-edge Android does not resize the window for the keyboard, so both platforms pad.
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      keyboardVerticalOffset={-paddingBottom}
+      keyboardVerticalOffset={topOffset - paddingBottom}
       style={{ flex: 1 }}
     >
       <View
+        ref={containerRef}
+        onLayout={measureTopOffset}
         className="flex-1 bg-background"
         style={{ paddingTop, paddingBottom, paddingLeft: insets.left, paddingRight: insets.right }}
       >
