@@ -1,4 +1,5 @@
 import { createStackNavigator } from '@react-navigation/stack';
+import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { ActiveProfileScope, PinnedProfileScope } from '../components/app/ProfileScope';
@@ -48,6 +49,8 @@ export function RootStack() {
         headerShown: false,
         cardStyle: { flex: 1 },
         animation: isMotionReduced ? 'none' : 'default',
+        // By default the iOS back swipe is disabled along with the animation.
+        gestureEnabled: Platform.OS === 'ios',
       }}
     >
       {hasProfiles && (
