@@ -56,11 +56,18 @@ it('tells the native client to use no cookies and follow no redirects', async ()
   expect(mockServer.requests[0].init).toMatchObject({ credentials: 'omit', redirect: 'manual' });
 });
 
+it('bypasses the native HTTP cache', async () => {
+  await sendRequest();
+
+  expect(mockServer.requests[0].init.headers).toEqual([['cache-control', 'no-cache, no-store']]);
+});
+
 it('sends the method, the headers and the UTF-8 body', async () => {
   await sendRequest({ method: 'POST', headers: { cookie: 'id=1' }, body: 'żółw' });
 
   const [{ init, body }] = mockServer.requests;
-  expect(init).toMatchObject({ method: 'POST', headers: [['cookie', 'id=1']] });
+  expect(init.method).toBe('POST');
+  expect(init.headers).toContainEqual(['cookie', 'id=1']);
   expect(Buffer.from(body).toString()).toBe('żółw');
 });
 

@@ -3,6 +3,9 @@ import { fetch } from 'expo/fetch';
 
 import { ResponseTooLargeError, type SendOptions, type SendRequest } from './sendRequest';
 
+/** Both native clients have a disk cache that is keyed by URL, which all accounts would share. */
+const NO_CACHE_HEADERS = { 'cache-control': 'no-cache, no-store' };
+
 function getTotalBytes(headers: Record<string, string>): number | null {
   // The length of an encoded body is not the length that the stream delivers.
   if (headers['content-encoding']) return null;
@@ -45,7 +48,7 @@ export const deviceSendRequest: SendRequest = async (request, options) => {
   // and the default credentials would share one native cookie store between all accounts.
   const response = await fetch(request.url, {
     method: request.method,
-    headers: request.headers,
+    headers: { ...request.headers, ...NO_CACHE_HEADERS },
     body: request.body,
     credentials: 'omit',
     redirect: 'manual',
