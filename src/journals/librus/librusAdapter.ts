@@ -10,7 +10,7 @@ import { SYSTEM_TYPE } from './resources/student';
 
 const PAID_TIER = {
   notice: {
-    pl: 'Przez Konto LIBRUS zadania domowe są dostępne tylko z płatnymi Mobilnymi dodatkami.',
+    pl: 'Na Koncie LIBRUS prace domowe są dostępne tylko w płatnej usłudze „Mobilne dodatki”.',
     en: 'With a Konto LIBRUS, homework is available only with the paid “Mobilne dodatki” add-on.',
   },
   url: 'https://konto.librus.pl/pomoc/oplaty',

@@ -21,7 +21,7 @@ export function createVulcanAdapter(
     maxRecipientCount: MAX_RECIPIENT_COUNT,
     paidTier: {
       notice: {
-        pl: 'Na telefonie VULCAN udostępnia tę funkcję tylko w płatnej usłudze rozszerzonej. Możesz z niej skorzystać na stronie eduVULCAN.',
+        pl: 'W aplikacjach mobilnych VULCAN udostępnia tę funkcję tylko w płatnej usłudze rozszerzonej. Możesz z niej skorzystać na stronie eduVULCAN.',
         en: 'In apps, VULCAN keeps this feature for its paid tier. You can use it on the eduVULCAN website.',
       },
       url: `${PORTAL_ORIGIN}/dostep-do-dziennika/`,

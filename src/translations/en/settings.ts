@@ -1,6 +1,6 @@
 export const settings = {
   title: 'Settings',
-  saveFailed: 'Couldn’t save the setting. Free up some space on this phone.',
+  saveFailed: 'Couldn’t save the setting. Free up some storage.',
   sections: {
     notifications: 'Notifications',
     timetable: 'Timetable',
@@ -21,7 +21,7 @@ export const settings = {
     title: 'Lucky number pop-up',
     onlyOwnNumber: { student: 'Only my number', parent: 'Only my child’s number' },
     otherProfile: 'Not available for this e-journal. Change it in another profile: {{name}}.',
-    noRegisterNumber: 'Enter the class-register number under Profiles first.',
+    noRegisterNumber: 'Enter the register number under Profiles first.',
   },
   computer: {
     title: 'On your computer',

@@ -18,7 +18,7 @@ export const accounts: PolishTranslation<typeof english> = {
     introduction: 'Lekcje, oceny i wiadomości całej rodziny, także bez internetu.',
     chooseSystem: 'Wybierz e-dziennik',
     privacy: 'Hasło jest zaszyfrowane w tym telefonie i trafia tylko do Twojego e-dziennika.',
-    unofficial: 'Kajet jest nieoficjalną aplikacją i nie pochodzi od dostawców e-dzienników.',
+    unofficial: 'Kajet jest nieoficjalną aplikacją i nie jest związany z dostawcami e-dzienników.',
     experimental: 'Eksperymentalne',
   },
   login: {
@@ -35,7 +35,7 @@ export const accounts: PolishTranslation<typeof english> = {
     invalidLogin: 'Nieprawidłowe dane logowania',
     invalidLoginAdvice: 'Sprawdź wpisane dane i spróbuj ponownie.',
     unreachable: 'Brak połączenia z e-dziennikiem',
-    unreachableAdvice: 'Sprawdź internet i spróbuj ponownie.',
+    unreachableAdvice: 'Sprawdź połączenie z internetem i spróbuj ponownie.',
     unsupportedAccount: 'Nieobsługiwany typ konta',
     actionRequired: 'Potrzebny jest jeszcze jeden krok',
     other: 'Nie udało się zalogować',
@@ -47,7 +47,7 @@ export const accounts: PolishTranslation<typeof english> = {
     title: 'Wybierz uczniów',
     instructions: 'Każda zaznaczona osoba dostanie własny profil.',
     otherAccount:
-      'Ten login należy do innej osoby lub ma inną rolę, więc nic nie zostało zmienione. Możesz dodać go jako osobne konto.',
+      'To login innej osoby albo innego rodzaju konta, więc nic się nie zmieniło. Możesz dodać go jako osobne konto.',
     alreadyAdded: 'Ma już profil',
     notEnrolled: 'Nauka zakończona',
     required: 'Zaznacz co najmniej jedną osobę.',
@@ -80,7 +80,7 @@ export const accounts: PolishTranslation<typeof english> = {
     title: 'Numer w dzienniku',
     notSet: 'Nie podano',
     explanation:
-      'E-dziennik nie podaje tego numeru. Wpisz go, a Kajet da znać, gdy okaże się szczęśliwy.',
+      'E-dziennik nie podaje tego numeru. Wpisz go, a Kajet da znać, gdy zostanie wylosowany.',
     invalid: 'Wpisz liczbę całkowitą od {{min}} do {{max}}.',
   },
   removal: {
@@ -93,7 +93,7 @@ export const accounts: PolishTranslation<typeof english> = {
     deleteShares_few: 'Usuń też {{count}} wydarzenia udostępnione klasie',
     deleteShares_many: 'Usuń też {{count}} wydarzeń udostępnionych klasie',
     deleteShares_other: 'Usuń też {{count}} wydarzenia udostępnionego klasie',
-    done: 'Profil usunięty',
+    done: 'Usunięto profil',
     failed: 'Nie udało się usunąć z telefonu wszystkich danych profilu.',
   },
   sibling: {
@@ -110,7 +110,7 @@ export const accounts: PolishTranslation<typeof english> = {
     privacy:
       'Raport nie zawiera nazwisk, ocen, wiadomości ani danych logowania, więc można go bezpiecznie udostępnić.',
     copy: 'Kopiuj raport',
-    copied: 'Raport skopiowany',
+    copied: 'Skopiowano raport',
     copyFailed: 'Nie udało się skopiować raportu.',
     emptyTitle: 'Jeszcze bez synchronizacji',
     emptyMessage: 'Wyniki pojawią się tu po pierwszej synchronizacji.',

@@ -31,7 +31,8 @@ export const computer: PolishTranslation<typeof english> = {
     tooManyAttempts: 'Zbyt wiele błędnych kodów. Spróbuj ponownie za 15 minut.',
     tooManyLinks: 'Możesz połączyć najwyżej 5 komputerów. Najpierw odłącz jeden z nich.',
     linkNotFound: 'Ten komputer nie jest już połączony.',
-    unreachable: 'Nie udało się połączyć z serwerem. Sprawdź internet i spróbuj ponownie.',
+    unreachable:
+      'Nie udało się połączyć z serwerem. Sprawdź połączenie z internetem i spróbuj ponownie.',
     signInRefused: 'Serwer odrzucił ten telefon. Spróbuj później.',
     permissionDenied: 'Serwer odrzucił to żądanie. Spróbuj później.',
   },

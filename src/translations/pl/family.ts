@@ -11,7 +11,7 @@ export const family: PolishTranslation<typeof english> = {
   enrolmentEnded: 'Nauka w tej szkole się zakończyła.',
   mayBeOutdated: 'Dane mogą być nieaktualne. Ostatnia synchronizacja: {{time}}.',
   syncFailed: 'Nie udało się jeszcze pobrać danych.',
-  needsRelogin: 'Logowanie wygasło, więc dane mogą być nieaktualne.',
+  needsRelogin: 'Sesja wygasła, więc dane mogą być nieaktualne.',
   nothingNew: 'Nic nowego',
   newItems: 'Nowości',
   changes: {

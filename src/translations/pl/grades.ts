@@ -65,7 +65,7 @@ export const grades: PolishTranslation<typeof english> = {
     unweightedDetail: 'Każda ocena liczy się tak samo',
     decline: 'Nie, dziękuję',
     applied: 'Przeliczono średnie',
-    saveFailed: 'Nie udało się zapisać zmiany. Zwolnij trochę miejsca i spróbuj ponownie.',
+    saveFailed: 'Nie udało się zapisać zmiany. Zwolnij miejsce w telefonie.',
   },
   schoolYear: 'Rok szkolny',
   subject: {
@@ -150,14 +150,14 @@ export const grades: PolishTranslation<typeof english> = {
   },
   reportCard: {
     title: 'Prognoza świadectwa',
-    estimatedAverage: 'Szacowana średnia',
+    estimatedAverage: 'Prognozowana średnia',
     finalAverage: 'Średnia na świadectwie',
-    estimateNotice: 'To tylko szacunek. Oceny roczne wystawiają nauczyciele.',
+    estimateNotice: 'To tylko prognoza. Oceny roczne wystawiają nauczyciele.',
     subjects: 'Przedmioty',
     sources: {
       final: 'Ocena roczna',
-      proposed: 'Propozycja nauczyciela',
-      estimate: 'Szacunek ze średniej {{average}}',
+      proposed: 'Ocena proponowana',
+      estimate: 'Prognoza ze średniej {{average}}',
     },
     excluded: 'Nie liczy się do wyróżnienia',
     emptyTitle: 'Za wcześnie na prognozę',
@@ -166,7 +166,7 @@ export const grades: PolishTranslation<typeof english> = {
   honours: {
     title: 'Świadectwo z wyróżnieniem',
     goal: 'Pasek od {{average}}',
-    qualified: 'Jest świadectwo z paskiem',
+    qualified: 'Będzie świadectwo z paskiem',
     onTrack: 'Zapowiada się świadectwo z paskiem',
     missingGrades_one: 'Do paska brakuje {{count}} stopnia',
     missingGrades_few: 'Do paska brakuje {{count}} stopni',
@@ -192,7 +192,7 @@ export const grades: PolishTranslation<typeof english> = {
   thresholds: {
     title: 'Progi ocen',
     explanation:
-      'Najniższa średnia, od której szacujemy daną ocenę. Szkoły mają różne progi, więc te dotyczą tylko tego profilu.',
+      'Najniższa średnia, od której prognozujemy daną ocenę. Szkoły mają różne progi, więc te dotyczą tylko tego profilu.',
     label: 'Najniższa średnia na {{grade}}',
     restoreDefaults: 'Domyślne',
     saved: 'Zapisano progi',

@@ -32,18 +32,18 @@ export const home: PolishTranslation<typeof english> = {
     tileTomorrow: 'Numerek jutro',
     tileLater: 'Numerek: {{day}}',
     notDrawn: 'Brak numerka na dziś',
-    lastDrawn: 'Ostatni to {{number}}, z {{date}}.',
-    onDate: 'w dniu {{date}}',
+    lastDrawn: 'Ostatnio wylosowano {{number}} ({{date}}).',
+    onDate: '{{date}}',
     own: {
-      student: 'Twój numerek wygrywa {{day}}!',
-      parent: 'Numerek dziecka wygrywa {{day}}!',
+      student: 'Szczęśliwy numerek na {{day}} to Twój numer!',
+      parent: 'Szczęśliwy numerek na {{day}} to numer Twojego dziecka!',
     },
     registerNumber: {
       student: 'Twój numer w dzienniku',
       parent: 'Numer dziecka w dzienniku',
     },
-    registerNumberMissing: 'Wpisz go, a damy znać o trafieniu',
-    popupSettings: 'Ustawienia powiadomienia',
+    registerNumberMissing: 'Wpisz go, a Kajet da znać, gdy zostanie wylosowany',
+    popupSettings: 'Ustawienia powiadomień',
   },
   lessons: {
     title: 'Lekcje',
@@ -58,7 +58,7 @@ export const home: PolishTranslation<typeof english> = {
   retrySection: 'Wczytaj ponownie',
   lastSync: {
     title: 'Ostatnia synchronizacja',
-    never: 'Jeszcze nie było',
+    never: 'Jeszcze bez synchronizacji',
     inProgress: 'Trwa synchronizacja…',
     enrolmentEnded: 'Nauka w tej szkole się zakończyła, więc dane się nie odświeżają.',
     offline: 'Brak internetu. Widzisz zapisane dane.',

@@ -23,7 +23,7 @@ export const messages: PolishTranslation<typeof english> = {
     },
     noResults: 'Wyszukiwanie obejmuje nazwiska, tematy i treść zapisaną w telefonie.',
     loadingOlder: 'Wczytywanie starszych wiadomości',
-    olderOffline: 'Połącz się z internetem, aby sprawdzić starsze wiadomości.',
+    olderOffline: 'Połącz się z internetem, aby wczytać starsze wiadomości.',
     olderFailed: 'Nie udało się wczytać starszych wiadomości.',
   },
   message: {
@@ -40,9 +40,9 @@ export const messages: PolishTranslation<typeof english> = {
     loading: 'Wczytywanie wiadomości',
     previewOffline: 'To tylko podgląd. Połącz się z internetem, aby wczytać całą wiadomość.',
     previewFailed: 'To tylko podgląd. {{reason}}',
-    stillUnread: 'Nie udało się oznaczyć wiadomości w dzienniku jako przeczytanej.',
+    stillUnread: 'Nie udało się oznaczyć wiadomości w e-dzienniku jako przeczytanej.',
     missingTitle: 'Nie ma tej wiadomości',
-    missing: 'Została usunięta lub wycofana w dzienniku.',
+    missing: 'Została usunięta lub wycofana w e-dzienniku.',
   },
   compose: {
     title: 'Nowa wiadomość',
@@ -53,7 +53,7 @@ export const messages: PolishTranslation<typeof english> = {
     subject: 'Temat',
     text: 'Treść',
     draftSaved: 'Wersja robocza zapisana w telefonie',
-    sent: 'Wiadomość wysłana',
+    sent: 'Wysłano wiadomość',
     quote: 'Cytuj',
     forwardHeading:
       '--- Przekazana wiadomość ---\nOd: {{name}}\nData: {{date}}\nTemat: {{subject}}',
@@ -72,7 +72,7 @@ export const messages: PolishTranslation<typeof english> = {
       storage: 'Zwolnij miejsce w telefonie i spróbuj ponownie.',
     },
     deliveryUnknown:
-      'Dziennik nie potwierdził wysyłki, więc wiadomość mogła już dotrzeć. Kajet nie wyśle jej ponownie bez Twojej zgody.',
+      'E-dziennik nie potwierdził wysyłki, więc wiadomość mogła już dotrzeć. Kajet nie wyśle jej ponownie bez Twojej zgody.',
     checkSent: 'Sprawdź w Wysłanych',
     checkResults: {
       deliveryUnknown:
@@ -118,7 +118,7 @@ export const messages: PolishTranslation<typeof english> = {
     title: 'Załączniki',
     download: 'Pobierz {{name}}',
     open: 'Otwórz {{name}}',
-    downloading: 'Pobieranie {{name}}',
+    downloading: 'Pobieranie pliku {{name}}',
     states: {
       remote: 'Dotknij, aby pobrać',
       downloading: 'Pobieranie…',
@@ -127,7 +127,7 @@ export const messages: PolishTranslation<typeof english> = {
     downloaded: 'Pobrano {{name}}.',
     failures: {
       offline: 'Brak internetu, a ten plik nie został jeszcze pobrany.',
-      tooLarge: 'Ten plik ma ponad {{maxMegabytes}} MB. Pobierz go na stronie dziennika.',
+      tooLarge: 'Ten plik ma ponad {{maxMegabytes}} MB. Pobierz go na stronie e-dziennika.',
       needsRelogin: 'Zaloguj się ponownie, aby pobrać ten plik.',
       download: 'Nie udało się pobrać pliku.',
       storage: 'Nie udało się zapisać pliku. Zwolnij miejsce w telefonie.',

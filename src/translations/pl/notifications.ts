@@ -9,15 +9,15 @@ export const notifications: PolishTranslation<typeof english> = {
   changes: {
     newGrade: {
       normal: 'Nowa ocena',
-      semesterProposed: 'Proponowana ocena śródroczna',
-      semester: 'Ocena śródroczna',
+      semesterProposed: 'Proponowana ocena semestralna',
+      semester: 'Ocena semestralna',
       proposed: 'Proponowana ocena roczna',
       final: 'Ocena roczna',
     },
     changedGrade: {
       normal: 'Zmiana oceny',
-      semesterProposed: 'Zmiana proponowanej oceny śródrocznej',
-      semester: 'Zmiana oceny śródrocznej',
+      semesterProposed: 'Zmiana proponowanej oceny semestralnej',
+      semester: 'Zmiana oceny semestralnej',
       proposed: 'Zmiana proponowanej oceny rocznej',
       final: 'Zmiana oceny rocznej',
     },
@@ -100,7 +100,7 @@ export const notifications: PolishTranslation<typeof english> = {
   prompt: {
     title: 'Niczego nie przegap',
     message:
-      'Kajet sprawdza e-dziennik w tle i może dać Ci znać, co się zmieniło. Rodzaje powiadomień wybierzesz w Ustawieniach.',
+      'Kajet sprawdza e-dziennik w tle i może dać Ci znać, co się zmieniło. Rodzaje powiadomień wybierzesz w ustawieniach.',
     grades: 'Nowe oceny i wiadomości',
     lessons: 'Odwołane lekcje i nowe sprawdziany',
     night: 'W nocy bez dźwięku',
@@ -119,7 +119,7 @@ export const notifications: PolishTranslation<typeof english> = {
     kinds: {
       grade: { title: 'Oceny', detail: 'Nowe i zmienione oceny' },
       message: { title: 'Wiadomości', detail: 'Nowe wiadomości w skrzynce' },
-      event: { title: 'Sprawdziany i prace domowe', detail: 'Także wydarzenia od klasy' },
+      event: { title: 'Sprawdziany i prace domowe', detail: 'Także wydarzenia klasowe' },
       note: { title: 'Uwagi', detail: 'Uwagi i pochwały nauczycieli' },
       lesson: { title: 'Zmiany w planie', detail: 'Odwołane lekcje i zastępstwa' },
       absence: { title: 'Nieobecności', detail: 'Także spóźnienia i usprawiedliwienia' },
@@ -134,7 +134,7 @@ export const notifications: PolishTranslation<typeof english> = {
   widget: {
     noProfile: { title: 'Brak profilu', message: 'Dotknij, aby dodać e-dziennik.' },
     noData: { title: 'Nie ma jeszcze planu', message: 'Dotknij, aby go pobrać.' },
-    noLessons: { title: 'Brak najbliższych lekcji', message: 'Dotknij, aby otworzyć plan.' },
+    noLessons: { title: 'Brak nadchodzących lekcji', message: 'Dotknij, aby otworzyć plan.' },
     unavailable: { title: 'Plan jest niedostępny', message: 'Dotknij, aby zobaczyć szczegóły.' },
     unreadable: { title: 'Nie udało się odczytać planu', message: 'Dotknij, aby otworzyć Kajet.' },
   },

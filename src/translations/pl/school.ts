@@ -35,7 +35,7 @@ export const school: PolishTranslation<typeof english> = {
     emptyMessage: 'Pojawią się tutaj, gdy nauczyciele sprawdzą obecność.',
     absences: 'Nieobecności i spóźnienia',
     noAbsencesTitle: 'Brak nieobecności',
-    noAbsencesMessage: 'W tym okresie nie opuszczono żadnej lekcji tego przedmiotu.',
+    noAbsencesMessage: 'W tym okresie nie opuszczono żadnej lekcji z tego przedmiotu.',
     unexcusedCount_one: '{{count}} nieusprawiedliwiona nieobecność',
     unexcusedCount_few: '{{count}} nieusprawiedliwione nieobecności',
     unexcusedCount_many: '{{count}} nieusprawiedliwionych nieobecności',
@@ -50,7 +50,7 @@ export const school: PolishTranslation<typeof english> = {
       formula:
         'Frekwencja to obecności ÷ (obecności + nieobecności). Spóźnienie liczy się jako obecność, a nieobecność usprawiedliwiona jako nieobecność. Pozostałe wpisy, np. zwolnienia, liczymy tak, jak oznacza je e-dziennik, albo pomijamy.',
       limit:
-        'Opuszczenie ponad połowy lekcji przedmiotu, nawet z usprawiedliwieniem, grozi nieklasyfikowaniem. Decyduje o tym szkoła.',
+        'Opuszczenie ponad połowy lekcji z przedmiotu, nawet z usprawiedliwieniem, grozi nieklasyfikowaniem. Decyduje o tym szkoła.',
     },
     margin: {
       belowLimit_one: 'Do progu 50% została {{count}} nieobecność',
@@ -87,6 +87,6 @@ export const school: PolishTranslation<typeof english> = {
     eventCount_other: '{{count}} wydarzenia',
     share: 'Udostępnij plik',
     nothingToExport: 'Nie ma lekcji ani wydarzeń do wyeksportowania.',
-    failed: 'Nie udało się udostępnić pliku. Sprawdź wolne miejsce w telefonie i spróbuj ponownie.',
+    failed: 'Nie udało się udostępnić pliku. Zwolnij miejsce w telefonie i spróbuj ponownie.',
   },
 };

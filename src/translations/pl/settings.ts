@@ -24,7 +24,7 @@ export const settings: PolishTranslation<typeof english> = {
     title: 'Szczęśliwy numerek',
     onlyOwnNumber: { student: 'Tylko mój numer', parent: 'Tylko numer dziecka' },
     otherProfile: 'Niedostępne w tym e-dzienniku. Zmienisz to w innym profilu: {{name}}.',
-    noRegisterNumber: 'Najpierw wpisz numer z dziennika w sekcji Profile.',
+    noRegisterNumber: 'Najpierw wpisz numer w dzienniku w sekcji Profile.',
   },
   computer: {
     title: 'Na komputerze',
@@ -40,8 +40,8 @@ export const settings: PolishTranslation<typeof english> = {
   theme: { title: 'Motyw', system: 'Systemowy', light: 'Jasny', dark: 'Ciemny' },
   language: { title: 'Język', system: 'Systemowy', pl: 'Polski', en: 'English' },
   sync: {
-    title: 'Odświeżanie',
-    message: 'W tle telefon może odświeżać dane rzadziej, aby oszczędzać baterię.',
+    title: 'Synchronizacja',
+    message: 'W tle telefon może synchronizować dane rzadziej, aby oszczędzać baterię.',
     intervals: {
       minutes30: 'Co 30 minut',
       minutes60: 'Co godzinę',
@@ -58,7 +58,7 @@ export const settings: PolishTranslation<typeof english> = {
     late: 'Dzwonek dzwoni później niż w planie',
     early: 'Dzwonek dzwoni wcześniej niż w planie',
     field: 'Korekta w sekundach',
-    hint: 'Sekundy, od −300 do 300. Odliczanie dodaje je do każdego dzwonka.',
+    hint: 'Od −300 do 300 sekund. O tyle przesunie się odliczanie do każdego dzwonka.',
     invalid: 'Wpisz liczbę całkowitą od −300 do 300.',
     decrease: 'O sekundę wcześniej',
     increase: 'O sekundę później',
@@ -66,8 +66,7 @@ export const settings: PolishTranslation<typeof english> = {
     measureMessage: 'Dotknij, gdy usłyszysz dzwonek, a Kajet sam obliczy korektę.',
     measure: 'Dzwonek właśnie dzwoni',
     measured: 'Zapisano. Korekta wynosi teraz {{offset}} s.',
-    noBell:
-      'Żadna lekcja nie zaczyna się ani nie kończy w odstępie pięciu minut od teraz, więc korekta się nie zmieniła.',
+    noBell: 'O tej porze (±5 minut) nie ma w planie dzwonka, więc korekta się nie zmieniła.',
   },
   about: {
     title: 'O aplikacji',
@@ -82,12 +81,12 @@ export const settings: PolishTranslation<typeof english> = {
       journal: {
         title: 'Oceny i wiadomości',
         detail:
-          'Pochodzą prosto z e-dziennika i są zapisane w tym telefonie. Usunięcie profilu kasuje stąd jego dane.',
+          'Pochodzą prosto z e-dziennika i są zapisane w tym telefonie. Znikają z niego po usunięciu profilu.',
       },
       sharing: {
         title: 'Udostępnianie klasie',
         detail:
-          'Aby pobrać wydarzenia od klasy, Kajet loguje się anonimowo do Google Firebase i wysyła kod klasy. Udostępnione wydarzenie jest tam zapisane z Twoim imieniem i inicjałem nazwiska. Nie jest prywatne: odczyta je każdy, kto ustali ten kod.',
+          'Aby pobrać wydarzenia klasowe, Kajet loguje się anonimowo do Google Firebase i wysyła kod klasy. Udostępnione wydarzenie jest tam zapisane z Twoim imieniem i inicjałem nazwiska. Nie jest prywatne: odczyta je każdy, kto ustali ten kod.',
       },
       computer: {
         title: 'Powiadomienia na komputerze',

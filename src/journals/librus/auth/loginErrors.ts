@@ -11,7 +11,7 @@ const ACTION_MESSAGES = {
     en: 'LIBRUS wants you to confirm that you are not a robot. Sign in once in your browser, then try again.',
   },
   expiredAccount: {
-    pl: 'Minął termin ważności konta. Skontaktuj się z administratorem dziennika w szkole.',
+    pl: 'Minął termin ważności konta. Skontaktuj się z administratorem e-dziennika w szkole.',
     en: 'This account has expired. Contact the e-journal administrator at your school.',
   },
   blockedAccount: {
@@ -24,7 +24,7 @@ const ACTION_MESSAGES = {
   },
   unfinishedLogin: {
     pl: 'LIBRUS wymaga dodatkowego kroku, np. zmiany hasła lub akceptacji regulaminu. Zaloguj się w przeglądarce, a potem spróbuj ponownie.',
-    en: 'LIBRUS needs one more step, such as changing your password or accepting its terms. Sign in in your browser, then try again.',
+    en: 'LIBRUS needs one more step, such as changing your password or accepting its terms. Sign in on its website, then try again.',
   },
 } satisfies Record<string, LocalizedText>;
 

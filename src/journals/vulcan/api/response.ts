@@ -31,7 +31,7 @@ const responseSchema = z.object({
 export type ApiResponse = z.infer<typeof responseSchema>;
 
 const CLOCK_MESSAGE: LocalizedText = {
-  pl: 'Dziennik odrzucił godzinę ustawioną w telefonie. Włącz automatyczną datę i godzinę.',
+  pl: 'E-dziennik odrzucił godzinę ustawioną w telefonie. Włącz automatyczną datę i godzinę.',
   en: 'The e-journal rejected your phone’s clock. Turn on automatic date and time.',
 };
 

@@ -25,7 +25,7 @@ const ACCEPTED_CODES: number[] = [STATUS_CODES.success, STATUS_CODES.alreadyRegi
 export function createNoStudentError(): JournalError {
   return new JournalError('unsupportedAccount', 'The account has no pupil', {
     userMessage: {
-      pl: 'Do tego konta nie jest przypisany żaden uczeń. Dodaj ucznia na stronie dziennika i spróbuj ponownie.',
+      pl: 'Do tego konta nie jest przypisany żaden uczeń. Dodaj ucznia na stronie e-dziennika i spróbuj ponownie.',
       en: 'No student is linked to this account. Add one on the e-journal’s website and try again.',
     },
   });

@@ -7,24 +7,24 @@ import { createStatusError, STATUS_CODES, type ApiResponse } from '../api/respon
 const retriesSchema = z.object({ AvailableRetries: z.number().int().nonnegative() });
 
 const WRONG_TOKEN_MESSAGE: LocalizedText = {
-  pl: 'Dziennik nie rozpoznał tokenu. Sprawdź token i symbol.',
+  pl: 'E-dziennik nie rozpoznał tokenu. Sprawdź token i symbol.',
   en: 'The e-journal did not recognise the token. Check the token and the symbol.',
 };
 
 const MESSAGES_BY_CODE: Record<number, LocalizedText> = {
   // The server reports an unknown symbol as an exception.
   [STATUS_CODES.serverException]: {
-    pl: 'Dziennik nie przyjął tych danych. Sprawdź symbol, a jeśli jest poprawny, spróbuj później.',
+    pl: 'E-dziennik nie przyjął tych danych. Sprawdź symbol, a jeśli jest poprawny, spróbuj później.',
     en: 'The e-journal did not accept these details. Check the symbol, and if it is correct, try again later.',
   },
   [STATUS_CODES.entityNotFound]: WRONG_TOKEN_MESSAGE,
   [STATUS_CODES.tokenInvalid]: WRONG_TOKEN_MESSAGE,
   [STATUS_CODES.tokenUsed]: {
-    pl: 'Ten token został już użyty. Wygeneruj nowy na stronie dziennika.',
+    pl: 'Ten token został już użyty. Wygeneruj nowy na stronie e-dziennika.',
     en: 'This token has already been used. Generate a new one on the e-journal’s website.',
   },
   [STATUS_CODES.tokenExpired]: {
-    pl: 'Ten token stracił ważność. Wygeneruj nowy na stronie dziennika.',
+    pl: 'Ten token stracił ważność. Wygeneruj nowy na stronie e-dziennika.',
     en: 'This token has expired. Generate a new one on the e-journal’s website.',
   },
 };

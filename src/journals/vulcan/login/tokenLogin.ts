@@ -52,7 +52,7 @@ export const TOKEN_LOGIN_METHOD: FormLoginMethod = {
   name: 'Dziennik VULCAN',
   description: { pl: 'Token, symbol i PIN', en: 'Token, symbol and PIN' },
   instructions: {
-    pl: 'Na stronie dziennika otwórz moduł Uczeń, potem zakładkę Dostęp mobilny, i wygeneruj kod dostępu. Przepisz tutaj token, symbol i PIN.',
+    pl: 'Na stronie e-dziennika otwórz moduł Uczeń, potem zakładkę Dostęp mobilny, i wygeneruj kod dostępu. Przepisz tutaj token, symbol i PIN.',
     en: 'On the e-journal’s website, open Uczeń, then Dostęp mobilny, and generate an access code. Enter its token, symbol and PIN here.',
   },
   notice: TERMS_NOTICE,
