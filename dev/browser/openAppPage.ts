@@ -1,5 +1,5 @@
 import { delay } from 'es-toolkit';
-import type { Browser, Page, Request, ViewportSize } from 'playwright-core';
+import type { Browser, CDPSession, Page, Request, ViewportSize } from 'playwright-core';
 
 import type { Language } from '../../src/domain/model';
 import type { FakeDevice } from '../../test/fakes/fakeDevice';
@@ -30,6 +30,7 @@ export interface AppPage {
   /** Uncaught exceptions and console errors. */
   errors: string[];
   waitUntilIdle(): Promise<void>;
+  setViewport(viewport: ViewportSize): Promise<void>;
 }
 
 function collectErrors(page: Page): string[] {
@@ -71,9 +72,9 @@ function trackRequests(page: Page): () => Promise<void> {
 }
 
 /** Leaves room for a status bar and a home indicator; a 320-point phone has only the former. */
-async function emulateSafeArea(page: Page, { width }: ViewportSize): Promise<void> {
-  const session = await page.context().newCDPSession(page);
-  const insets = width > 320 ? { top: 47, bottom: 34 } : { top: 20, bottom: 0 };
+async function emulatePhone(page: Page, session: CDPSession, viewport: ViewportSize) {
+  await page.setViewportSize(viewport);
+  const insets = viewport.width > 320 ? { top: 47, bottom: 34 } : { top: 20, bottom: 0 };
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
 }
 
@@ -99,8 +100,14 @@ export async function openAppPage(browser: Browser, options: AppPageOptions): Pr
   await bridgeDevice(context, device);
 
   const page = await context.newPage();
-  const appPage = { page, errors: collectErrors(page), waitUntilIdle: trackRequests(page) };
-  await emulateSafeArea(page, viewport);
+  const session = await context.newCDPSession(page);
+  const appPage: AppPage = {
+    page,
+    errors: collectErrors(page),
+    waitUntilIdle: trackRequests(page),
+    setViewport: (size) => emulatePhone(page, session, size),
+  };
+  await appPage.setViewport(viewport);
   await page.goto(url.href, { timeout: LOAD_TIMEOUT_MS });
   return appPage;
 }

@@ -31,7 +31,7 @@ export interface Scenario {
   /** camelCase, like `state`: hyphens separate the parts of the file name. */
   screen: string;
   state: string;
-  /** A main scenario is also captured 320 points wide. */
+  /** A main scenario is also captured 320 and 430 points wide. */
   isMain?: boolean;
   /** Each is signed in and synced before `prepare`. */
   logins: TestLogin[];
@@ -41,6 +41,8 @@ export interface Scenario {
   link?: string | ((context: PreparationContext) => string);
   /** A taller viewport shows the whole of a screen that scrolls. */
   height?: number;
+  /** Any other page error or console error fails the scenario. */
+  expectedError?: RegExp;
   prepare?: (context: PreparationContext) => unknown;
   steps?: (context: StepContext) => Promise<unknown>;
 }

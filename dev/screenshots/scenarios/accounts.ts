@@ -1,6 +1,7 @@
 import { LIBRUS_LOGINS } from '../../journals/librus/testLogins';
 import { VULCAN_LOGINS } from '../../journals/vulcan/testLogins';
 import { formatDeepLink } from '../../../src/domain/deepLink';
+import { disconnectPhone } from '../preparations';
 import type { PreparationContext, Scenario, StepContext } from '../scenario';
 
 const FAMILY_LOGINS = [LIBRUS_LOGINS.konto, LIBRUS_LOGINS.longName, VULCAN_LOGINS.token];
@@ -177,7 +178,7 @@ const PROFILE_SCENARIOS: Scenario[] = [
     screen: 'addSibling',
     state: 'offline',
     logins: [LIBRUS_LOGINS.parent],
-    prepare: ({ phone }) => phone.device.connectivity.setIsOnline(false),
+    prepare: disconnectPhone,
     link: createProfileLink,
     steps: (context) => pressButton(context, context.t('accounts.sibling.title')),
   },

@@ -1,5 +1,6 @@
 import type { EventContent } from '../../../src/domain/model';
 import { LIBRUS_LOGINS } from '../../journals/librus/testLogins';
+import { createFirstSyncScenarios } from '../preparations';
 import type { PreparationContext, Scenario, StepContext } from '../scenario';
 
 const QUIZ: EventContent = {
@@ -92,20 +93,6 @@ const hiddenEvents = {
   steps: (context: StepContext) => pressButton(context, context.t('agenda.hidden.title')),
 };
 
-function createFaultScenario(state: string, status: number | null): Scenario {
-  return {
-    ...agenda,
-    state,
-    logins: [],
-    async prepare({ phone, journals }) {
-      await phone.addAccount(LIBRUS_LOGINS.student);
-      const fault =
-        status === null ? { kind: 'timeout' as const } : { kind: 'status' as const, status };
-      journals.network.faultRules.push({ urlPattern: /./, fault });
-    },
-  };
-}
-
 export const scenarios: Scenario[] = [
   { ...agenda, state: 'content', isMain: true, prepare: addEvents },
   { ...agenda, state: 'offline', prepare: shareOffline },
@@ -118,8 +105,7 @@ export const scenarios: Scenario[] = [
   { ...agenda, state: 'undo', steps: ({ page }) => page.getByRole('checkbox').nth(2).click() },
   { ...agenda, state: 'empty', logins: [LIBRUS_LOGINS.empty] },
   { ...agenda, state: 'unavailable', logins: [LIBRUS_LOGINS.preschool] },
-  createFaultScenario('loading', null),
-  createFaultScenario('failed', 500),
+  ...createFirstSyncScenarios(agenda),
   {
     ...createDetail(''),
     state: 'homework',

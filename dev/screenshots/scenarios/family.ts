@@ -1,5 +1,6 @@
 import { LIBRUS_LOGINS } from '../../journals/librus/testLogins';
 import { VULCAN_LOGINS } from '../../journals/vulcan/testLogins';
+import { disconnectPhone } from '../preparations';
 import type { Scenario, StepContext } from '../scenario';
 
 async function openFamilyView({ page, t }: StepContext) {
@@ -33,6 +34,6 @@ export const scenarios: Scenario[] = [
     ...family,
     state: 'offline',
     logins: [LIBRUS_LOGINS.parent, VULCAN_LOGINS.paidParent],
-    prepare: ({ phone }) => phone.device.connectivity.setIsOnline(false),
+    prepare: disconnectPhone,
   },
 ];

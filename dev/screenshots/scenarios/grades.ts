@@ -2,6 +2,7 @@ import { formatDeepLink } from '../../../src/domain/deepLink';
 import type { Grade } from '../../../src/domain/model';
 import { LIBRUS_LOGINS } from '../../journals/librus/testLogins';
 import { VULCAN_LOGINS } from '../../journals/vulcan/testLogins';
+import { createFirstSyncScenarios, disconnectPhone } from '../preparations';
 import type { PreparationContext, Scenario, StepContext } from '../scenario';
 
 const GRADES_TAB = { screen: 'grades', logins: [LIBRUS_LOGINS.parent], link: 'kajet://grades' };
@@ -83,29 +84,9 @@ const gradesScenarios: Scenario[] = [
   {
     ...GRADES_TAB,
     state: 'offline',
-    prepare: ({ phone }) => phone.device.connectivity.setIsOnline(false),
+    prepare: disconnectPhone,
   },
-  {
-    ...GRADES_TAB,
-    state: 'loading',
-    logins: [],
-    async prepare({ phone, journals }) {
-      await phone.addAccount(LIBRUS_LOGINS.parent);
-      journals.network.faultRules.push({ urlPattern: /./, fault: { kind: 'timeout' } });
-    },
-  },
-  {
-    ...GRADES_TAB,
-    state: 'failed',
-    logins: [],
-    async prepare({ phone, journals }) {
-      await phone.addAccount(LIBRUS_LOGINS.parent);
-      journals.network.faultRules.push({
-        urlPattern: /Grades/,
-        fault: { kind: 'status', status: 500 },
-      });
-    },
-  },
+  ...createFirstSyncScenarios(GRADES_TAB),
 ];
 
 const SUBJECT = { ...GRADES_TAB, screen: 'subjectGrades' };

@@ -1,5 +1,6 @@
 import { LIBRUS_LOGINS } from '../../journals/librus/testLogins';
 import { VULCAN_LOGINS } from '../../journals/vulcan/testLogins';
+import { createFirstSyncScenarios, disconnectPhone } from '../preparations';
 import type { PreparationContext, Scenario } from '../scenario';
 
 const home = { screen: 'home', logins: [LIBRUS_LOGINS.student] };
@@ -58,24 +59,7 @@ export const scenarios: Scenario[] = [
     state: 'offline',
     logins: [LIBRUS_LOGINS.empty],
     height: 1200,
-    prepare: ({ phone }) => phone.device.connectivity.setIsOnline(false),
+    prepare: disconnectPhone,
   },
-  {
-    ...home,
-    state: 'loading',
-    logins: [],
-    async prepare({ phone, journals }) {
-      await phone.addAccount(LIBRUS_LOGINS.student);
-      journals.network.faultRules.push({ urlPattern: /./, fault: { kind: 'timeout' } });
-    },
-  },
-  {
-    ...home,
-    state: 'failed',
-    logins: [],
-    async prepare({ phone, journals }) {
-      await phone.addAccount(LIBRUS_LOGINS.student);
-      journals.network.faultRules.push({ urlPattern: /./, fault: { kind: 'status', status: 500 } });
-    },
-  },
+  ...createFirstSyncScenarios(home),
 ];

@@ -1,6 +1,7 @@
 import { formatDeepLink } from '../../../src/domain/deepLink';
 import { LIBRUS_LOGINS } from '../../journals/librus/testLogins';
 import { VULCAN_LOGINS } from '../../journals/vulcan/testLogins';
+import { createFirstSyncScenarios, disconnectPhone } from '../preparations';
 import type { PreparationContext, Scenario, StepContext } from '../scenario';
 
 const TRIP_SUBJECT = 'Wycieczka do Wieliczki';
@@ -21,10 +22,6 @@ const messageScreen = {
     return formatDeepLink({ target: 'message', recordId: message?.id });
   },
 };
-
-function disconnectPhone({ phone }: PreparationContext) {
-  phone.device.connectivity.setIsOnline(false);
-}
 
 function pressButton({ page }: StepContext, name: string) {
   return page.getByRole('button', { name }).last().click();
@@ -122,15 +119,7 @@ export const scenarios: Scenario[] = [
   { ...messagesTab, state: 'empty', logins: [LIBRUS_LOGINS.empty] },
   { ...messagesTab, state: 'offline', prepare: disconnectPhone },
   { ...messagesTab, state: 'paidTier', logins: [VULCAN_LOGINS.freeParent] },
-  {
-    ...messagesTab,
-    state: 'loading',
-    logins: [],
-    async prepare({ phone, journals }) {
-      await phone.addAccount(LIBRUS_LOGINS.parent);
-      journals.network.faultRules.push({ urlPattern: /./, fault: { kind: 'timeout' } });
-    },
-  },
+  ...createFirstSyncScenarios(messagesTab),
   { ...messageScreen, state: 'content', isMain: true },
   { ...messageScreen, state: 'offlinePreview', prepare: disconnectPhone },
   {
@@ -173,6 +162,21 @@ export const scenarios: Scenario[] = [
     state: 'recipients',
     isMain: true,
     prepare: saveDrafts,
+    steps: openRecipientPicker,
+  },
+  {
+    ...composeScreen,
+    state: 'noRecipientResults',
+    prepare: saveDrafts,
+    async steps(context) {
+      await openRecipientPicker(context);
+      await context.page.getByRole('searchbox').last().fill('saksofon');
+    },
+  },
+  {
+    ...composeScreen,
+    state: 'recipientsOffline',
+    prepare: disconnectPhone,
     steps: openRecipientPicker,
   },
   {

@@ -1,5 +1,6 @@
 import { LIBRUS_LOGINS } from '../../journals/librus/testLogins';
 import { VULCAN_LOGINS } from '../../journals/vulcan/testLogins';
+import { createFirstSyncScenarios, disconnectPhone } from '../preparations';
 import type { PreparationContext, Scenario, StepContext } from '../scenario';
 
 async function addNewRecords({ journals, phone }: PreparationContext) {
@@ -19,16 +20,6 @@ async function openAnnouncements({ page, t }: StepContext) {
 
 async function openCalendarExport({ page, t }: StepContext) {
   await page.getByRole('button', { name: t('school.calendar.title') }).click();
-}
-
-function createFaultScenario(fault: { kind: 'timeout' } | { kind: 'status'; status: number }) {
-  return {
-    logins: [],
-    async prepare({ phone, journals }: PreparationContext) {
-      await phone.addAccount(LIBRUS_LOGINS.parent);
-      journals.network.faultRules.push({ urlPattern: /./, fault });
-    },
-  };
 }
 
 const logins = [LIBRUS_LOGINS.parent];
@@ -59,12 +50,11 @@ export const scenarios: Scenario[] = [
   {
     ...attendance,
     state: 'offline',
-    prepare: ({ phone }) => phone.device.connectivity.setIsOnline(false),
+    prepare: disconnectPhone,
   },
   { ...attendance, state: 'empty', logins: [LIBRUS_LOGINS.empty] },
   { ...attendance, state: 'unavailable', logins: [LIBRUS_LOGINS.preschool] },
-  { ...attendance, state: 'loading', ...createFaultScenario({ kind: 'timeout' }) },
-  { ...attendance, state: 'failed', ...createFaultScenario({ kind: 'status', status: 500 }) },
+  ...createFirstSyncScenarios(attendance),
   {
     ...attendance,
     screen: 'subjectAttendance',
@@ -77,7 +67,12 @@ export const scenarios: Scenario[] = [
   },
   { ...comments, state: 'content', isMain: true, prepare: addNewRecords },
   { ...comments, state: 'empty', logins: [LIBRUS_LOGINS.empty] },
+  { ...comments, state: 'unavailable', logins: [LIBRUS_LOGINS.preschool] },
+  { ...comments, state: 'offline', prepare: disconnectPhone },
+  ...createFirstSyncScenarios(comments),
   { ...announcements, state: 'content', isMain: true },
   { ...announcements, state: 'vulcan', logins: [VULCAN_LOGINS.paidParent] },
   { ...announcements, state: 'empty', logins: [LIBRUS_LOGINS.empty] },
+  { ...announcements, state: 'offline', prepare: disconnectPhone },
+  ...createFirstSyncScenarios(announcements),
 ];

@@ -1,5 +1,6 @@
 import { LIBRUS_LOGINS } from '../../journals/librus/testLogins';
 import { VULCAN_LOGINS } from '../../journals/vulcan/testLogins';
+import { disconnectPhone } from '../preparations';
 import type { PreparationContext, Scenario, StepContext } from '../scenario';
 
 const timetable = {
@@ -67,7 +68,7 @@ export const scenarios: Scenario[] = [
     ...timetable,
     state: 'offline',
     link: UNSYNCED_WEEK_LINK,
-    prepare: ({ phone }) => phone.device.connectivity.setIsOnline(false),
+    prepare: disconnectPhone,
   },
   {
     ...timetable,
