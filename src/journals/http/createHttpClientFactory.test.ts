@@ -228,6 +228,17 @@ describe('the queue', () => {
     expect(paths).toEqual(['/first', '/second', '/third']);
   });
 
+  it('calls createHeaders only when the request leaves the queue', async () => {
+    const { createHttpClient, pendingRequests } = createBlockedFactory();
+    const createHeaders = jest.fn(() => ({}));
+    fillQueue(createHttpClient).requestText({ url: BASE_URL, createHeaders });
+    await jest.advanceTimersByTimeAsync(0);
+    expect(createHeaders).not.toHaveBeenCalled();
+    pendingRequests[0].respond();
+    await jest.advanceTimersByTimeAsync(0);
+    expect(createHeaders).toHaveBeenCalledTimes(1);
+  });
+
   it('times out 30 s after the request leaves the queue', async () => {
     const { createHttpClient, pendingRequests } = createBlockedFactory();
     const onError = jest.fn();

@@ -38,7 +38,11 @@ function createHttpClient(
     const response = await axiosInstance.request<Body>({
       url: request.url,
       method: request.method,
-      headers: { ...request.headers, ...getCookieHeaders(cookieJar, request.url) },
+      headers: {
+        ...request.headers,
+        ...request.createHeaders?.(),
+        ...getCookieHeaders(cookieJar, request.url),
+      },
       data: request.body,
       responseType,
       timeout: request.timeoutMs ?? DEFAULT_TIMEOUT_MS,

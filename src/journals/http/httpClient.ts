@@ -7,6 +7,8 @@ export interface ClientRequest {
   /** Defaults to GET. */
   method?: HttpRequest['method'];
   headers?: Record<string, string>;
+  /** Further headers that are costly to compute. Called when the request leaves the host's queue. */
+  createHeaders?: () => Record<string, string>;
   /** Sent exactly as given. */
   body?: string;
   /** A higher value leaves the host's queue earlier. Defaults to 0. */

@@ -34,7 +34,7 @@ export function createRedirectRequest(
     headers = omit(headers, ['authorization', 'cookie']);
   }
 
-  const redirectRequest = { ...request, url: targetUrl.href, headers };
+  const redirectRequest = { ...request, url: targetUrl.href, headers, createHeaders: undefined };
   if (request.method !== 'POST' || METHOD_PRESERVING_STATUSES.includes(status)) {
     return redirectRequest;
   }

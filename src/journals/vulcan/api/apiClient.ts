@@ -84,10 +84,14 @@ export function createApiClient(
       vDeviceModel: CLIENT_IDENTITY.deviceModel,
       vVersionCode: app.versionCode,
       ...(pupilId === undefined ? {} : { vHint: String(pupilId) }),
-      ...createSignatureHeaders(cryptography, deviceKey, { path, body, date }),
     };
+    // An RSA signature takes milliseconds, so signing a whole sync at once would delay its start.
+    const createHeaders = () =>
+      createSignatureHeaders(cryptography, deviceKey, { path, body, date });
     const url = createUrl(request);
-    return parseApiResponse(await httpClient.requestText({ url, method, headers, body, priority }));
+    return parseApiResponse(
+      await httpClient.requestText({ url, method, headers, createHeaders, body, priority }),
+    );
   }
 
   async function fetchPayload(request: ApiRequest): Promise<unknown> {
