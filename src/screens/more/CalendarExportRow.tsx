@@ -11,7 +11,11 @@ import { useServices } from '../../services/ServicesContext';
 import { useAppSelector } from '../../store/hooks';
 import { useFormatters } from '../../translations/useFormatters';
 
-function CalendarExportForm({ onShared }: { onShared: () => void }) {
+/**
+ * The sheet stays open after sharing. iOS reports a cancelled activity while its share sheet is
+ * still presented, and closing then would leave an empty modal that blocks the whole app.
+ */
+function CalendarExportForm() {
   const { t } = useTranslation();
   const { formatShortDate, formatWeekRange } = useFormatters();
   const services = useServices();
@@ -26,7 +30,6 @@ function CalendarExportForm({ onShared }: { onShared: () => void }) {
         eventTypes: t('common.eventTypes', { returnObjects: true }),
         lessonStates: t('common.lessonStates', { returnObjects: true }),
       }),
-    onSuccess: onShared,
   });
 
   function describeDates(records: readonly { date: DateString }[]): string | null {
@@ -86,7 +89,12 @@ export function CalendarExportRow() {
         title={t('school.calendar.title')}
         message={t('school.calendar.message')}
       >
-        <CalendarExportForm onShared={() => setIsOpen(false)} />
+        <CalendarExportForm />
+        <Button
+          variant="secondary"
+          label={t('common.actions.done')}
+          onPress={() => setIsOpen(false)}
+        />
       </Sheet>
     </>
   );
