@@ -97,6 +97,17 @@ it('silences notifications between the picked times until the switch is off', as
   });
 });
 
+it('reports a failed save of a night silence time inside the sheet', async () => {
+  const phone = await openSettings();
+  await press(/From – to/);
+  phone.device.keyValueStorage.failWritesAfter(0);
+
+  await pickTime('To, 07:00', '06:00');
+
+  // One message is in the sheet, and one in the toast behind it.
+  await waitFor(() => expect(screen.getAllByText(/Couldn’t save the setting/)).toHaveLength(2));
+});
+
 it('refuses equal night silence times', async () => {
   const phone = await openSettings();
   await press(/From – to/);

@@ -24,19 +24,21 @@ export function SilenceHoursRow() {
   const saveSettings = useSaveSettings();
   const [isOpen, setIsOpen] = useState(false);
   const [pickedField, setPickedField] = useState<TimeField | null>(null);
-  const [hasEqualTimes, setHasEqualTimes] = useState(false);
+  const [error, setError] = useState<string | null>(null);
 
-  function saveTime(field: TimeField, time: TimeString): void {
+  async function saveTime(field: TimeField, time: TimeString): Promise<void> {
     const otherTime = field === 'silenceFrom' ? settings.silenceTo : settings.silenceFrom;
     setPickedField(null);
     // Equal times are an empty window, which would silence nothing while the switch is on.
-    setHasEqualTimes(time === otherTime);
-    if (time !== otherTime) void saveSettings({ [field]: time });
+    if (time === otherTime) return setError(t('settings.nightSilence.equalTimes'));
+    setError(null);
+    // The sheet covers the toast that reports a failed save.
+    if (!(await saveSettings({ [field]: time }))) setError(t('settings.saveFailed'));
   }
 
   function closeSheet(): void {
     setIsOpen(false);
-    setHasEqualTimes(false);
+    setError(null);
   }
 
   return (
@@ -66,7 +68,7 @@ export function SilenceHoursRow() {
             />
           ))}
         </View>
-        <FieldMessage error={hasEqualTimes ? t('settings.nightSilence.equalTimes') : null} />
+        <FieldMessage error={error} />
         <Button label={t('common.actions.done')} onPress={closeSheet} />
         {pickedField && (
           <device.DateTimePicker
@@ -77,7 +79,7 @@ export function SilenceHoursRow() {
             cancelLabel={t('common.actions.cancel')}
             language={language}
             colorScheme={scheme}
-            onConfirm={(time) => saveTime(pickedField, time)}
+            onConfirm={(time) => void saveTime(pickedField, time)}
             onCancel={() => setPickedField(null)}
           />
         )}
