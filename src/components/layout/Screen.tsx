@@ -2,6 +2,8 @@ import { type ReactNode, useRef, useState } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ScrollInsetContext } from './scrollInsetContext';
+
 export interface ScreenProps {
   header?: ReactNode;
   /** Pinned below the content and above the keyboard. */
@@ -9,6 +11,8 @@ export interface ScreenProps {
   floatingAction?: ReactNode;
   /** The edges to keep clear of system bars. A tab screen has none: the navigator covers both. */
   edges?: readonly ('top' | 'bottom')[];
+  /** Scrolling content passes under the bottom system bar; other content ends above it. */
+  isScrollable?: boolean;
   children: ReactNode;
 }
 
@@ -17,11 +21,14 @@ export function Screen({
   footer,
   floatingAction,
   edges = ['top', 'bottom'],
+  isScrollable = true,
   children,
 }: ScreenProps) {
   const insets = useSafeAreaInsets();
   const paddingTop = edges.includes('top') ? insets.top : 0;
-  const paddingBottom = edges.includes('bottom') ? insets.bottom : 0;
+  const bottomInset = edges.includes('bottom') ? insets.bottom : 0;
+  const scrollInset = isScrollable && !footer ? bottomInset : 0;
+  const paddingBottom = bottomInset - scrollInset;
 
   const containerRef = useRef<View>(null);
   const [topOffset, setTopOffset] = useState(0);
@@ -47,9 +54,11 @@ export function Screen({
       >
         {header}
         <View className="flex-1">
-          {children}
+          <ScrollInsetContext value={scrollInset}>{children}</ScrollInsetContext>
           {floatingAction ? (
-            <View className="absolute bottom-4 right-4">{floatingAction}</View>
+            <View className="absolute bottom-4 right-4" style={{ marginBottom: scrollInset }}>
+              {floatingAction}
+            </View>
           ) : null}
         </View>
         {footer ? <View className="gap-2 px-4 py-3">{footer}</View> : null}

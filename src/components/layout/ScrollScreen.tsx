@@ -1,7 +1,22 @@
+import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { Screen, type ScreenProps } from './Screen';
 import { type RefreshProps, useScrollProps } from './useScrollProps';
+
+interface ScrollContentProps extends RefreshProps {
+  hasFloatingAction: boolean;
+  children: ReactNode;
+}
+
+function ScrollContent({ hasFloatingAction, children, ...refreshProps }: ScrollContentProps) {
+  const scrollProps = useScrollProps(refreshProps, hasFloatingAction);
+  return (
+    <ScrollView {...scrollProps}>
+      <View className="grow gap-3">{children}</View>
+    </ScrollView>
+  );
+}
 
 export function ScrollScreen({
   isRefreshing,
@@ -9,13 +24,15 @@ export function ScrollScreen({
   children,
   ...screenProps
 }: ScreenProps & RefreshProps) {
-  const hasFloatingAction = Boolean(screenProps.floatingAction);
-  const scrollProps = useScrollProps({ isRefreshing, onRefresh }, hasFloatingAction);
   return (
     <Screen {...screenProps}>
-      <ScrollView {...scrollProps}>
-        <View className="grow gap-3">{children}</View>
-      </ScrollView>
+      <ScrollContent
+        isRefreshing={isRefreshing}
+        onRefresh={onRefresh}
+        hasFloatingAction={Boolean(screenProps.floatingAction)}
+      >
+        {children}
+      </ScrollContent>
     </Screen>
   );
 }

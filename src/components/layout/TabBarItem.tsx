@@ -37,7 +37,7 @@ export function TabBarItem({ icon, label, isSelected, badgeCount = 0, onPress }:
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={label}
       onPress={onPress}
-      className="shrink grow items-center justify-center gap-1 active:opacity-60"
+      className="shrink grow items-center gap-0.5 pt-1.5 active:opacity-60"
       style={{ height: TAB_BAR_HEIGHT }}
     >
       <View className="h-[30px] w-14 items-center justify-center">

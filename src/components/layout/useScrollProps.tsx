@@ -1,7 +1,9 @@
+import { useContext } from 'react';
 import { RefreshControl } from 'react-native';
 
 import { SCREEN_MARGIN } from '../../theme/shape';
 import { useTheme } from '../../theme/useTheme';
+import { ScrollInsetContext } from './scrollInsetContext';
 
 const FLOATING_ACTION_CLEARANCE = 92;
 
@@ -16,12 +18,13 @@ export function useScrollProps(
   hasFloatingAction: boolean,
 ) {
   const { colors } = useTheme();
+  const scrollInset = useContext(ScrollInsetContext);
   return {
     keyboardShouldPersistTaps: 'handled' as const,
     contentContainerStyle: {
       flexGrow: 1,
       paddingHorizontal: SCREEN_MARGIN,
-      paddingBottom: hasFloatingAction ? FLOATING_ACTION_CLEARANCE : SCREEN_MARGIN,
+      paddingBottom: scrollInset + (hasFloatingAction ? FLOATING_ACTION_CLEARANCE : SCREEN_MARGIN),
     },
     refreshControl: onRefresh && (
       <RefreshControl

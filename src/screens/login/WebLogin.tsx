@@ -22,7 +22,7 @@ export function WebLogin({ method, flow, reloginAccountId }: LoginStepProps<WebL
 
   if (isPageOpen) {
     return (
-      <Screen header={<LoginHeader method={method} />}>
+      <Screen isScrollable={false} header={<LoginHeader method={method} />}>
         <LoginPage method={method} onMessage={submitMessage} />
       </Screen>
     );
