@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { Fragment, type PropsWithChildren } from 'react';
+import { useNavigationState } from '@react-navigation/native';
+import { Fragment, useState, type PropsWithChildren } from 'react';
 
 import { useProfileId } from '../components/app/ProfileScope';
 import { AgendaScreen } from '../screens/agenda/AgendaScreen';
@@ -13,9 +14,16 @@ import { TabHeader } from './TabHeader';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
-/** A profile switch remounts the tab, so no search text or scroll position carries over. */
-function ProfileTabContent({ children }: PropsWithChildren) {
-  return <Fragment key={useProfileId()}>{children}</Fragment>;
+/**
+ * A profile switch remounts the tab, so no search text or scroll position carries over. A hidden
+ * tab stays empty until it is selected, so that the switch renders one tab and not five.
+ */
+function ProfileTabContent({ routeKey, children }: PropsWithChildren<{ routeKey: string }>) {
+  const profileId = useProfileId();
+  const isSelected = useNavigationState(({ routes, index }) => routes[index]?.key === routeKey);
+  const [shownProfileId, setShownProfileId] = useState(profileId);
+  if (isSelected && shownProfileId !== profileId) setShownProfileId(profileId);
+  return shownProfileId === profileId && <Fragment key={profileId}>{children}</Fragment>;
 }
 
 export function MainTabs() {
@@ -23,7 +31,9 @@ export function MainTabs() {
     <Tab.Navigator
       tabBar={(props) => <MainTabBar {...props} />}
       screenOptions={{ header: (props) => <TabHeader {...props} /> }}
-      screenLayout={({ children }) => <ProfileTabContent>{children}</ProfileTabContent>}
+      screenLayout={({ route, children }) => (
+        <ProfileTabContent routeKey={route.key}>{children}</ProfileTabContent>
+      )}
     >
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Timetable" component={TimetableScreen} />
