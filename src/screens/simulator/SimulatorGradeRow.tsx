@@ -26,6 +26,7 @@ interface SimulatorGradeRowProps {
   row: SimulatorRow;
   /** From 1; it tells rows of one category apart for screen readers. */
   position: number;
+  shouldFocus: boolean;
   valueError: InputError | null;
   weightError: InputError | null;
   onEdit: (rowId: string, texts: RowTexts) => void;
@@ -35,6 +36,7 @@ interface SimulatorGradeRowProps {
 export const SimulatorGradeRow = memo(function SimulatorGradeRow({
   row,
   position,
+  shouldFocus,
   valueError,
   weightError,
   onEdit,
@@ -74,7 +76,7 @@ export const SimulatorGradeRow = memo(function SimulatorGradeRow({
             error={valueMessage}
             keyboardType={GRADE_KEYBOARD_TYPE}
             autoCapitalize="none"
-            autoFocus={original === null}
+            autoFocus={shouldFocus}
             maxLength={Math.max(MAX_NUMBER_INPUT_LENGTH, original?.value.length ?? 0)}
             onChangeText={(valueText) => onEdit(id, { valueText })}
             className="mr-2"

@@ -1,15 +1,15 @@
+import { clsx } from 'clsx';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
-import { Button, RowGroup, Screen, SectionHeader, Text } from '../../components';
+import { Button, RowGroupItem, Screen, ScreenList, SectionHeader, Text } from '../../components';
 import { BackHeader } from '../../components/app/BackHeader';
 import { useProfileId } from '../../components/app/ProfileScope';
 import { useDiscardGuard } from '../../components/forms/useDiscardGuard';
 import { AverageComparison } from '../../components/grades/AverageComparison';
 import { getPeriodName } from '../../components/grades/gradeLabels';
 import { useAverageOptions } from '../../components/grades/useAverageOptions';
-import { useScrollProps } from '../../components/layout/useScrollProps';
 import type { Grade } from '../../domain/model';
 import type { RootScreenProps } from '../../routes/routeParams';
 import { selectGradePeriod } from '../../store/grades/gradePreferenceSelectors';
@@ -37,7 +37,7 @@ export function SimulatorScreen({ route }: RootScreenProps<'Simulator'>) {
   );
   const simulator = useSimulator(summary?.grades ?? NO_GRADES, useAverageOptions());
   const { discardDialog } = useDiscardGuard(simulator.hasEdits);
-  const scrollProps = useScrollProps({}, false);
+  const [addedRowId, setAddedRowId] = useState<string | null>(null);
   const [areAveragesHidden, setAreAveragesHidden] = useState(false);
 
   const { errors, result } = simulator.simulation;
@@ -61,57 +61,63 @@ export function SimulatorScreen({ route }: RootScreenProps<'Simulator'>) {
         />
       }
     >
-      <ScrollView
-        {...scrollProps}
+      <ScreenList
+        data={simulator.rows}
+        keyExtractor={(row) => row.id}
+        renderItem={({ item: row, index }) => (
+          <RowGroupItem isFirst={index === 0} isLast={index === simulator.rows.length - 1}>
+            {/* The key stops a recycled cell from carrying its focus over to another grade. */}
+            <SimulatorGradeRow
+              key={row.id}
+              row={row}
+              position={index + 1}
+              shouldFocus={row.id === addedRowId}
+              valueError={errors[index]?.value ?? null}
+              weightError={errors[index]?.weight ?? null}
+              onEdit={simulator.editRow}
+              onRemove={simulator.removeRow}
+            />
+          </RowGroupItem>
+        )}
         scrollEventThrottle={50}
         onScroll={({ nativeEvent }) =>
           setAreAveragesHidden(nativeEvent.contentOffset.y > AVERAGES_SCROLL_OFFSET)
         }
-      >
-        <View className="gap-3">
-          <AverageComparison
-            title={subject}
-            before={{ label: t('grades.simulator.original'), average: originalAverage }}
-            after={{ label: t('grades.simulator.simulated'), average: simulatedAverage }}
-            fallback={
-              simulatedAverage === null && (
-                <Text variant="detail" className="shrink text-right text-hero-muted">
-                  {t(result ? 'grades.average.noCountableGrades' : 'grades.simulator.blocked')}
-                </Text>
-              )
-            }
-          />
-          {simulator.rows.length > 0 && (
-            <>
-              <ColumnHeadings />
-              <RowGroup>
-                {simulator.rows.map((row, index) => (
-                  <SimulatorGradeRow
-                    key={row.id}
-                    row={row}
-                    position={index + 1}
-                    valueError={errors[index]?.value ?? null}
-                    weightError={errors[index]?.weight ?? null}
-                    onEdit={simulator.editRow}
-                    onRemove={simulator.removeRow}
-                  />
-                ))}
-              </RowGroup>
-            </>
-          )}
-          <Button
-            variant="secondary"
-            icon="add"
-            label={t('grades.simulator.addGrade')}
-            onPress={simulator.addRow}
-          />
-          <SectionHeader title={t('grades.target.title')} />
-          <TargetCard grades={result?.grades ?? null} originalAverage={originalAverage} />
-          <Text variant="detail" className="text-center">
-            {t('grades.simulator.notSaved')}
-          </Text>
-        </View>
-      </ScrollView>
+        // A row mounts again when it scrolls back into view, and must not take the focus then.
+        onScrollBeginDrag={() => setAddedRowId(null)}
+        ListHeaderComponent={
+          <View className="gap-3 pb-3">
+            <AverageComparison
+              title={subject}
+              before={{ label: t('grades.simulator.original'), average: originalAverage }}
+              after={{ label: t('grades.simulator.simulated'), average: simulatedAverage }}
+              fallback={
+                simulatedAverage === null && (
+                  <Text variant="detail" className="shrink text-right text-hero-muted">
+                    {t(result ? 'grades.average.noCountableGrades' : 'grades.simulator.blocked')}
+                  </Text>
+                )
+              }
+            />
+            {simulator.rows.length > 0 && <ColumnHeadings />}
+          </View>
+        }
+        ListFooterComponent={
+          <View className={clsx('gap-3', simulator.rows.length > 0 && 'pt-3')}>
+            <Button
+              variant="secondary"
+              icon="add"
+              label={t('grades.simulator.addGrade')}
+              onPress={() => setAddedRowId(simulator.addRow())}
+            />
+            <SectionHeader title={t('grades.target.title')} />
+            <TargetCard grades={result?.grades ?? null} originalAverage={originalAverage} />
+            <Text variant="detail" className="text-center">
+              {t('grades.simulator.notSaved')}
+            </Text>
+          </View>
+        }
+      />
       {discardDialog}
     </Screen>
   );

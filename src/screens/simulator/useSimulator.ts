@@ -39,6 +39,13 @@ export function useSimulator(grades: readonly Grade[], options: AverageOptions) 
     [originalRows],
   );
 
+  /** Returns the id of the new row. */
+  function addRow(): string {
+    const id = nanoid();
+    setEditedRows([...rows, { ...ADDED_ROW, id }]);
+    return id;
+  }
+
   return {
     rows,
     simulation: evaluateSimulation(rows, options),
@@ -47,7 +54,7 @@ export function useSimulator(grades: readonly Grade[], options: AverageOptions) 
       rows.some((row) => isValueEdited(row) || isWeightEdited(row, options)),
     editRow,
     removeRow,
-    addRow: () => setEditedRows([...rows, { ...ADDED_ROW, id: nanoid() }]),
+    addRow,
     resetRows: () => setEditedRows(null),
   };
 }
