@@ -1,4 +1,4 @@
-import { isWeekend } from 'date-fns';
+import { isWeekend } from 'date-fns/isWeekend';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
