@@ -1,5 +1,5 @@
 import { isWeekend } from 'date-fns/isWeekend';
-import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+import { millisecondsInDay, millisecondsInMinute, millisecondsInWeek } from 'date-fns/constants';
 
 import type { DateString, FreeDay, ScopeState, SyncInterval, Timestamp } from '../model';
 import { addDaysToDate, getWeekStart, isDateInRange, toCalendarDate } from '../schoolTime';
@@ -26,6 +26,9 @@ export function isScopeDue(scope: ScopeState | undefined, schedule: ScopeSchedul
   if (!scope.failure) return schedule.refresh === 'routine' || isDayOld;
   // A school can publish its timetable at any hour; other modules rarely change.
   if (scope.failure.kind === 'notPublished' || !isUnavailability(scope.failure.kind)) return true;
+  // A firewall refuses requests like a disabled module does, but only for a while.
+  const hasLoadedRecently = !hasElapsed(scope.loadedAt, millisecondsInWeek, schedule.now);
+  if (scope.failure.kind === 'notOffered' && hasLoadedRecently) return true;
   return isDayOld || (schedule.isManual && !scope.isSupplementary);
 }
 

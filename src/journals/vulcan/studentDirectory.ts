@@ -52,6 +52,8 @@ export function createStudentDirectory(
 
     // An unreadable row may be this student's, so it must not end the enrolment.
     assertPupilsReadable(unreadableRecords);
+    // An ended enrolment stays listed, so an empty list does not prove one.
+    if (students.length === 0) throw new JournalError('serverError', 'The pupil list is empty');
     return { ...storedStudent, isEnrolled: false };
   }
 

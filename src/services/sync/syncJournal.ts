@@ -45,6 +45,8 @@ export async function syncJournal(
     const { session, context } = connection;
     const tasks = session.createSyncTasks(context, getRoutineWeekStarts(context.today));
     const outcomes = await runDueTasks(connection, tasks);
+    // After a failed login, another request would submit the password again.
+    if (!outcomes.includes(null)) return outcomes;
 
     // Home and the widget show the first school day after a long break.
     const freeDays = selectCollection(store.getState(), profileId, 'freeDays');

@@ -7,6 +7,7 @@ import { assertSuccess, createStatusError, isLoginRedirect, isSuccess } from '..
 import { PORTAL_ORIGIN } from '../urls';
 import { createCookieClient } from './cookieClient';
 import type { AccountDependencies } from './librusAccount';
+import { createActionError, PORTAL_LOGIN_PAGE_URL } from './loginErrors';
 import { logInToPortal } from './portalLogin';
 import { createRenewableSession } from './renewableSession';
 
@@ -70,7 +71,10 @@ export function createPortalApi(dependencies: AccountDependencies) {
 
   return {
     async fetchLinkedAccounts(): Promise<LinkedAccount[]> {
-      return (await fetchValue('SynergiaAccounts', linkedAccountsSchema))?.accounts ?? [];
+      const list = await fetchValue('SynergiaAccounts', linkedAccountsSchema);
+      // An empty list would end the enrolment of every child.
+      if (list === null) throw createActionError('brokenLink', PORTAL_LOGIN_PAGE_URL);
+      return list.accounts;
     },
 
     /** Resolves to null when the link is broken. */

@@ -1,4 +1,14 @@
-import { chunk, isEqual, isNotNil, memoize, noop, union, uniq } from 'es-toolkit';
+import {
+  chunk,
+  isEqual,
+  isNotNil,
+  isPlainObject,
+  memoize,
+  noop,
+  omitBy,
+  union,
+  uniq,
+} from 'es-toolkit';
 
 import type { DateString, JsonValue } from '../../../domain/model';
 import type { StudentContext } from '../../journalAdapter';
@@ -34,6 +44,10 @@ type CachedTable<Value> = {
 
 const MAX_IDS_PER_REQUEST = 50;
 
+function isBlank(value: JsonValue): boolean {
+  return isPlainObject(value) ? !Object.values(value).some(Boolean) : value === null;
+}
+
 /** Creates the loader of one sync, which downloads each table at most once. */
 export function createLookupLoader(
   { lookupCache, today }: StudentContext,
@@ -59,9 +73,11 @@ export function createLookupLoader(
     missingIds: string[],
   ) {
     const cached = readTable(table);
+    // A blank row would erase the known name or weight from every record that refers to it.
+    const newEntries = omitBy(entries, (value, id) => isBlank(value) && id in cached.entries);
     const updated = {
       refreshDate: today,
-      entries: { ...cached.entries, ...entries },
+      entries: { ...cached.entries, ...(newEntries as LookupEntries<JsonValue>) },
       missingIds: union(cached.refreshDate === today ? cached.missingIds : [], missingIds),
     };
     if (!isEqual(cached, updated)) lookupCache.set(table.name, updated);

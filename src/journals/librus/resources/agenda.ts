@@ -113,6 +113,31 @@ export async function loadAgenda(context: TaskContext): Promise<RecordBatch<'tes
   );
 }
 
+const DUPLICATE_IDS_CACHE_NAME = 'duplicateMeetingIds';
+
+/**
+ * Finds the meetings that have an agenda entry too. The entries that a refused or partly unreadable
+ * agenda omits stay stored, so the earlier result still applies to them.
+ */
+function findDuplicateIds(
+  { lookupCache }: TaskContext,
+  meetings: z.infer<typeof MEETINGS.rowSchema>[],
+  agenda: RecordBatch<'tests'> | null,
+): string[] {
+  const hasAgendaEntry = ({ Date: date, Time: time }: (typeof meetings)[number]) =>
+    time !== null &&
+    agenda?.records.some(
+      (event) => event.type === 'other' && event.date === date && event.startTime === time,
+    );
+  const duplicateIds = meetings.filter(hasAgendaEntry).map(({ Id }) => String(Id));
+  if (agenda?.unreadableRecords.length === 0) {
+    lookupCache.set(DUPLICATE_IDS_CACHE_NAME, duplicateIds);
+    return duplicateIds;
+  }
+  const earlierIds = z.array(z.string()).catch([]).parse(lookupCache.get(DUPLICATE_IDS_CACHE_NAME));
+  return [...duplicateIds, ...earlierIds];
+}
+
 /** A meeting often has an agenda entry too; `getAgenda` supplies the entries to compare with. */
 export async function loadMeetings(
   context: TaskContext,
@@ -122,14 +147,8 @@ export async function loadMeetings(
     fetchRecordList(context.dataApi, MEETINGS),
     getAgenda(),
   ]);
-  const rows = list.rows.filter(
-    (row) =>
-      row.Time === null ||
-      !agenda?.records.some(
-        ({ type, date, startTime }) =>
-          type === 'other' && date === row.Date && startTime === row.Time,
-      ),
-  );
+  const duplicateIds = findDuplicateIds(context, list.rows, agenda);
+  const rows = list.rows.filter(({ Id }) => !duplicateIds.includes(String(Id)));
   const users = await context.lookups.resolve(
     USERS,
     rows.map((row) => row.Teacher),

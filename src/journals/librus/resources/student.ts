@@ -100,7 +100,10 @@ export function mapStudent(
 export function updateStudent(stored: Student, identity: Identity): Student {
   const { linkedAccountId, classId } = getStudentReference(stored);
   const student = mapStudent(identity, linkedAccountId, stored);
-  if (student.studentKey !== stored.studentKey) return { ...stored, isEnrolled: false };
+  if (student.studentKey !== stored.studentKey) {
+    // When `Schools` is refused, the school's id comes from the token and may be another one.
+    return identity.school.Name === null ? stored : { ...stored, isEnrolled: false };
+  }
   // A student can be between classes, which must not end the enrolment or drop the class key.
   const isClassMissing = classId !== null && identity.schoolClass === null;
   return isClassMissing ? stored : student;

@@ -25,6 +25,11 @@ it('keeps a box name that follows no pattern', () => {
   expect(mapMessage({ Sender: { Name: 'Sekretariat' } }).message.senderName).toBe('Sekretariat');
 });
 
+it('reads a message one of whose recipients has no name', () => {
+  const Receiver = [...ROW.Receiver, { GlobalKey: 'deleted', Name: null }];
+  expect(mapMessage({ Receiver }).message.recipientNames).toEqual(['Bąk Anna']);
+});
+
 it.each([
   ['inbox', null, false],
   ['inbox', '2026-11-02 09:00:00', true],

@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import { z } from 'zod';
 
 import type { DateString, Message, MessageBody, MessageFolder } from '../../../domain/model';
@@ -17,7 +18,13 @@ const FOLDER_PATHS: Record<MessageFolder, string> = {
 };
 
 const rowKeySchema = z.object({ Id: z.string() });
-const correspondentSchema = z.object({ GlobalKey: optionalTextSchema, Name: z.string() });
+const correspondentSchema = z.object({
+  GlobalKey: optionalTextSchema,
+  Name: z
+    .string()
+    .nullish()
+    .transform((name) => name ?? ''),
+});
 
 export const messageSchema = withLegacyNames(
   { SentAt: 'DateSent', ReadAt: 'DateRead' },
@@ -48,7 +55,7 @@ export function toMessage(
 ): { message: Message; body: MessageBody } {
   const id = createMessageId(folder, row.Id);
   const content = parseRichText(row.Content ?? '');
-  const recipientNames = row.Receiver.map(({ Name }) => parseBoxName(Name).personName);
+  const recipientNames = compact(row.Receiver.map(({ Name }) => parseBoxName(Name).personName));
   const attachments = toAttachments(row.Attachments, id);
   const { GlobalKey, Name } = row.Sender;
   const reply =
