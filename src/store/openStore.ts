@@ -41,8 +41,11 @@ export interface Persistence {
 export async function openStore(
   storage: KeyValueStorage,
 ): Promise<{ store: AppStore; persistence: Persistence }> {
+  const writeFailures = { slices: false, cache: false };
   const allKeys = await storage.getAllKeys();
-  const sliceStorage = await openSliceStorage(storage, allKeys, () => reportWriteStatus(true));
+  const sliceStorage = await openSliceStorage(storage, allKeys, (hasFailed) =>
+    reportWriteStatus('slices', hasFailed),
+  );
   const journalCache = createJournalCache(storage, allKeys);
   const cacheQueue = new PQueue({ concurrency: 1 });
   const store = createStore(sliceStorage.persistSlice);
@@ -50,7 +53,10 @@ export async function openStore(
     const startedPersistor = persistStore(store, null, () => resolve(startedPersistor));
   });
 
-  function reportWriteStatus(hasWriteFailure: boolean): void {
+  function reportWriteStatus(target: keyof typeof writeFailures, hasFailed: boolean): void {
+    if (writeFailures[target] === hasFailed) return;
+    writeFailures[target] = hasFailed;
+    const hasWriteFailure = writeFailures.slices || writeFailures.cache;
     store.dispatch(writeStatusChanged({ hasWriteFailure }));
   }
 
@@ -64,7 +70,6 @@ export async function openStore(
   async function saveUserData(): Promise<void> {
     await persistor.flush();
     await sliceStorage.writePendingValues().catch((error: unknown) => {
-      reportWriteStatus(true);
       throw new StorageWriteError(error);
     });
   }
@@ -81,7 +86,7 @@ export async function openStore(
       () => true,
       () => false,
     );
-    reportWriteStatus(!isSaved);
+    reportWriteStatus('cache', !isSaved);
     return isSaved;
   }
 

@@ -7,6 +7,9 @@ import type { SecureStorage } from './secureStorage';
 /** Below the 2,048 bytes that some iOS releases accept for one value. */
 const CHUNK_LENGTH = 2000;
 
+/** Ends the search for chunks when every read fails. */
+const MAX_UNREADABLE_CHUNK_COUNT = 32;
+
 interface ChunkHeader {
   /** Alternates with each write, so that an interrupted write leaves the earlier value whole. */
   generation: 0 | 1;
@@ -25,12 +28,18 @@ export function createChunkedSecureStorage(storage: SecureStorage): SecureStorag
     return text === null ? null : (JSON.parse(text) as ChunkHeader);
   }
 
+  /** Android rejects every read of a value that it cannot decrypt, but can replace or delete it. */
+  function hasChunk(key: string, generation: number, index: number): Promise<boolean> {
+    return storage.getItem(getChunkKey(key, generation, index)).then(
+      (chunk) => chunk !== null,
+      () => index < MAX_UNREADABLE_CHUNK_COUNT,
+    );
+  }
+
   /** Also finds the chunks of an interrupted write, which no header counts. */
   async function removeChunks(key: string, generation: number): Promise<void> {
     let chunkCount = 0;
-    while ((await storage.getItem(getChunkKey(key, generation, chunkCount))) !== null) {
-      chunkCount += 1;
-    }
+    while (await hasChunk(key, generation, chunkCount)) chunkCount += 1;
     for (const index of range(chunkCount).reverse()) {
       await storage.removeItem(getChunkKey(key, generation, index));
     }
@@ -48,7 +57,8 @@ export function createChunkedSecureStorage(storage: SecureStorage): SecureStorag
   }
 
   async function setItem(key: string, value: string): Promise<void> {
-    const generation = (await readHeader(key))?.generation === 0 ? 1 : 0;
+    const previousHeader = await readHeader(key).catch(() => null);
+    const generation = previousHeader?.generation === 0 ? 1 : 0;
     const text = Base64.encode(value);
     const header: ChunkHeader = { generation, chunkCount: Math.ceil(text.length / CHUNK_LENGTH) };
     for (const index of range(header.chunkCount)) {

@@ -75,11 +75,12 @@ export function createSessionPool(dependencies: SessionPoolDependencies): Sessio
       throw new JournalError('invalidLogin', 'The profile has no account with a valid login');
     }
     const pendingSession = getSession(account);
+    const isCurrentSession = () => sessions.get(account.id) === pendingSession;
 
     const runRequest: ProfileConnection['runRequest'] = (request) =>
       request().catch((error: unknown) => {
         const isRefused = error instanceof JournalError && isLoginRefusal(error.kind);
-        if (isRefused && sessions.get(account.id) === pendingSession) {
+        if (isRefused && isCurrentSession()) {
           store.dispatch(loginRefused(account.id));
         }
         throw error;
@@ -87,7 +88,7 @@ export function createSessionPool(dependencies: SessionPoolDependencies): Sessio
 
     const session = await runRequest(() => pendingSession).catch((error: unknown) => {
       // Secure storage can be unreadable for a while, so the next call opens the session again.
-      sessions.delete(account.id);
+      if (isCurrentSession()) sessions.delete(account.id);
       throw error;
     });
     return { profileId, session, context: createStudentContext(store, profile), runRequest };

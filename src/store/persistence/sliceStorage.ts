@@ -1,4 +1,5 @@
 import type { Reducer } from '@reduxjs/toolkit';
+import { noop } from 'es-toolkit';
 import PQueue from 'p-queue';
 import { getStoredState, persistReducer, type PersistedState, type Storage } from 'redux-persist';
 
@@ -21,7 +22,7 @@ export interface SliceStorage {
 export async function openSliceStorage(
   storage: KeyValueStorage,
   allKeys: readonly string[],
-  onWriteError: () => void,
+  onWriteSettled: (hasFailed: boolean) => void,
 ): Promise<SliceStorage> {
   const sliceKeys = allKeys.filter((key) => key.startsWith(KEY_PREFIX));
   const latestValues = new Map(await storage.multiGet(sliceKeys));
@@ -32,7 +33,11 @@ export async function openSliceStorage(
     return writeQueue.add(async () => {
       const entries = [...pendingValues];
       if (entries.length === 0) return;
-      await storage.multiSet(entries);
+      await storage.multiSet(entries).catch((error: unknown) => {
+        onWriteSettled(true);
+        throw error;
+      });
+      onWriteSettled(false);
       for (const [key, value] of entries) {
         if (pendingValues.get(key) === value) pendingValues.delete(key);
       }
@@ -45,7 +50,7 @@ export async function openSliceStorage(
       if (latestValues.get(key) === value) return;
       latestValues.set(key, value);
       pendingValues.set(key, value);
-      await writePendingValues().catch(onWriteError);
+      await writePendingValues().catch(noop);
     },
     removeItem: (key: string) => storage.multiRemove([key]),
   };
