@@ -22,6 +22,13 @@ describe('parseGradeValue', () => {
     ['dopuszczający', 2],
     ['niedostateczny', 1],
     ['bdb', 5],
+    ['bdb.', 5],
+    ['celujacy', 6],
+    ['dopuszczajacy', 2],
+    ['db+', 4.5],
+    ['-dst', 2.75],
+    ['bardzo dobry -', 4.75],
+    ['dobry plus', 4.5],
   ])('reads "%s" as %d', (text, expected) => {
     expect(parseGradeValue(text)).toBe(expected);
   });

@@ -15,8 +15,11 @@ function createFinals(total) {
 }
 
 const createBehaviour = (value, kind = 'final') => createGrade({ value, kind, scale: 'behaviour' });
-const evaluate = (grades, classLevel = 4) =>
-  evaluateHonours(createForecast(summarizeGrades(grades, 2026, 'year')), classLevel);
+const evaluate = (grades, classLevel = 4, schoolName = 'SP nr 12') =>
+  evaluateHonours(createForecast(summarizeGrades(grades, 2026, 'year')), {
+    classLevel,
+    schoolName,
+  });
 
 describe('evaluateHonours', () => {
   it('qualifies twelve subjects that sum to 57', () => {
@@ -57,4 +60,11 @@ describe('evaluateHonours', () => {
   it('does not apply before year 4', () => {
     expect(evaluate(createFinals(60), 3)).toBeNull();
   });
+
+  it.each(['IV Liceum Ogólnokształcące', 'XIV LO', 'Technikum nr 2', 'Branżowa Szkoła I Stopnia'])(
+    'applies in the first class of %s',
+    (schoolName) => {
+      expect(evaluate(createFinals(60), 1, schoolName)).toMatchObject({ average: 5 });
+    },
+  );
 });

@@ -1,6 +1,6 @@
 import { sum } from 'es-toolkit';
 
-import type { Grade } from '../model';
+import type { Grade, Student } from '../model';
 import { normalizeSearchText } from '../search';
 import { collapseWhitespace } from '../text';
 import type { Forecast } from './forecast';
@@ -14,6 +14,11 @@ const INSUFFICIENT_BEHAVIOUR = new Set(
 );
 /** `Etyka zawodowa` (professional ethics) is an ordinary vocational subject. */
 const EXCLUDED_SUBJECT_PATTERN = /^(?:religia|etyka)\b(?! zawod)/;
+
+/** A secondary school numbers its classes from 1 again, and awards honours in each of them. */
+const SECONDARY_SCHOOL_PATTERN = /\b(?:liceum|licealn|technikum|branzow|ponadpodstawow|lo\b)/;
+
+type SchoolClass = Pick<Student, 'classLevel' | 'schoolName'>;
 
 export interface Honours {
   /** The unrounded plain mean, without religion and ethics. */
@@ -37,9 +42,14 @@ function classifyBehaviour(grade: Grade | null): Honours['behaviour'] {
   return INSUFFICIENT_BEHAVIOUR.has(name) ? 'insufficient' : 'unknown';
 }
 
-/** Returns null below `HONOURS_MIN_CLASS_LEVEL`, and when no subject has a numeric grade. */
-export function evaluateHonours(forecast: Forecast, classLevel: number | null): Honours | null {
-  if (classLevel !== null && classLevel < HONOURS_MIN_CLASS_LEVEL) return null;
+function isEarlyEducation({ classLevel, schoolName }: SchoolClass): boolean {
+  if (classLevel === null || classLevel >= HONOURS_MIN_CLASS_LEVEL) return false;
+  return !SECONDARY_SCHOOL_PATTERN.test(normalizeSearchText(schoolName));
+}
+
+/** Returns null in years 1 to 3 of primary school, and when no subject has a numeric grade. */
+export function evaluateHonours(forecast: Forecast, schoolClass: SchoolClass): Honours | null {
+  if (isEarlyEducation(schoolClass)) return null;
   const subjects = forecast.subjects.filter(({ subject }) => !isExcludedFromHonours(subject));
   const values = subjects.flatMap(({ value }) => value ?? []);
   if (values.length === 0) return null;

@@ -15,15 +15,9 @@ import { HonoursConditions } from './HonoursConditions';
 import { HonoursHero } from './HonoursHero';
 import { ThresholdsCard } from './ThresholdsCard';
 
-function ForecastContent({
-  forecast,
-  classLevel,
-}: {
-  forecast: Forecast;
-  classLevel: number | null;
-}) {
+function ForecastContent({ forecast }: { forecast: Forecast }) {
   const { t } = useTranslation();
-  const honours = evaluateHonours(forecast, classLevel);
+  const honours = evaluateHonours(forecast, useProfile());
   const isEstimate =
     honours?.isEstimate || forecast.subjects.some(({ source }) => source !== 'final');
   return (
@@ -54,7 +48,7 @@ function ForecastContent({
 
 export function ReportCardScreen() {
   const { t } = useTranslation();
-  const { id: profileId, studentName, classLevel } = useProfile();
+  const { id: profileId, studentName } = useProfile();
   const forecast = useAppSelector((state) => selectForecast(state, profileId));
   return (
     <ScrollScreen
@@ -62,7 +56,7 @@ export function ReportCardScreen() {
     >
       <SyncBanner />
       {forecast.subjects.length > 0 ? (
-        <ForecastContent forecast={forecast} classLevel={classLevel} />
+        <ForecastContent forecast={forecast} />
       ) : (
         <ResourcePlaceholder
           resource="grades"
