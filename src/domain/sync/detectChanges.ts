@@ -9,6 +9,7 @@ import type {
   EventContent,
   Lesson,
 } from '../model';
+import { truncateText } from '../text';
 import type { CollectionName, CollectionRecords } from './collections';
 import type { RecordUpdate } from './mergeRecords';
 
@@ -27,11 +28,6 @@ interface ChangeRule<Item> {
 
 const MAX_SUMMARY_TEXT_LENGTH = 200;
 
-function truncateText(text: string): string {
-  const isTooLong = text.length > MAX_SUMMARY_TEXT_LENGTH;
-  return isTooLong ? `${text.slice(0, MAX_SUMMARY_TEXT_LENGTH)}…` : text;
-}
-
 const EVENT_RULE: ChangeRule<EventContent> = {
   kind: 'event',
   summarize: ({ type, date, subject, topic }) => ({
@@ -39,7 +35,7 @@ const EVENT_RULE: ChangeRule<EventContent> = {
     type,
     date,
     subject,
-    topic: truncateText(topic),
+    topic: truncateText(topic, MAX_SUMMARY_TEXT_LENGTH),
   }),
   isRelevant: ({ record }, { today }) => record.date >= today,
 };
@@ -69,7 +65,7 @@ const CHANGE_RULES: { [Name in CollectionName]?: ChangeRule<CollectionRecords[Na
     summarize: ({ subject, value, kind }) => ({
       kind: 'grade',
       subject,
-      value: truncateText(value),
+      value: truncateText(value, MAX_SUMMARY_TEXT_LENGTH),
       gradeKind: kind,
     }),
   },
@@ -78,7 +74,7 @@ const CHANGE_RULES: { [Name in CollectionName]?: ChangeRule<CollectionRecords[Na
     summarize: ({ senderName, subject }) => ({
       kind: 'message',
       senderName,
-      subject: truncateText(subject),
+      subject: truncateText(subject, MAX_SUMMARY_TEXT_LENGTH),
     }),
     // A message older than every stored one comes from an older page; it did not just arrive.
     isRelevant: ({ record, previousRecord }, { storedRecords }) =>
@@ -95,7 +91,7 @@ const CHANGE_RULES: { [Name in CollectionName]?: ChangeRule<CollectionRecords[Na
       kind: 'note',
       category,
       teacher,
-      text: truncateText(text),
+      text: truncateText(text, MAX_SUMMARY_TEXT_LENGTH),
     }),
   },
   lessons: {

@@ -1,3 +1,4 @@
+import { getRegisterNumber } from '../../domain/luckyNumber';
 import type { Account, Profile, Student } from '../../domain/model';
 import { MAX_CONSECUTIVE_FAILURES } from '../../domain/sync/failures';
 import type { RootState } from '../rootReducer';
@@ -27,7 +28,7 @@ export function selectSchoolYear(state: RootState, profileId: string) {
 
 export function selectRegisterNumber(state: RootState, profileId: string): number | null {
   const profile = selectProfile(state, profileId);
-  return profile?.registerNumber ?? profile?.manualRegisterNumber ?? null;
+  return profile ? getRegisterNumber(profile) : null;
 }
 
 export type SyncProblem = 'needsRelogin' | 'offline' | 'error' | 'maintenance' | 'unreachable';
