@@ -1,4 +1,4 @@
-import { getGradeTint, getNameTint } from './tints';
+import { getGradeTint, getNameTint, getProfileTint } from './tints';
 
 describe('getGradeTint', () => {
   it.each([
@@ -17,4 +17,9 @@ describe('getNameTint', () => {
   it('ignores letter case and surrounding spaces', () => {
     expect(getNameTint(' ANNA NOWAK ')).toBe(getNameTint('Anna Nowak'));
   });
+});
+
+it('gives each of eight profiles its own tint', () => {
+  const tints = Array.from({ length: 8 }, (_, index) => getProfileTint(index));
+  expect(new Set(tints).size).toBe(8);
 });

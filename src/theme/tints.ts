@@ -72,6 +72,22 @@ const NAME_TINTS: TintName[] = [
   'sky',
 ];
 
+/** Neighbours are far apart in hue, so that siblings are told apart at a glance. */
+const PROFILE_TINTS: TintName[] = [
+  'rose',
+  'blue',
+  'green',
+  'purple',
+  'orange',
+  'teal',
+  'olive',
+  'amber',
+];
+
+export function getProfileTint(profileIndex: number): TintName {
+  return PROFILE_TINTS[profileIndex % PROFILE_TINTS.length] ?? 'gray';
+}
+
 /** A half rounds down, so that `4+` (4.5) has the tint of 4 and `5-` (4.75) the tint of 5. */
 export function getGradeTint(numeric: number | null): TintName {
   if (numeric === null) return 'gray';

@@ -23,7 +23,7 @@ export function StudentCheckboxRow(props: StudentCheckboxRowProps) {
     <CheckboxRow
       title={student.studentName}
       detail={describeStudent(student, profiles, t)}
-      leading={<Avatar name={student.studentName} variant="solid" />}
+      leading={<Avatar name={student.studentName} />}
       isChecked={choice.chosenStudents.includes(student)}
       isDisabled={isDisabled}
       onChange={(isChecked) => choice.setIsChosen(student, isChecked)}

@@ -3,7 +3,8 @@ import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Avatar, Banner, Card, Divider, Icon, SkeletonRows, Text } from '../../components';
+import { Banner, Card, Divider, Icon, SkeletonRows, Text } from '../../components';
+import { ProfileAvatar } from '../../components/accounts/ProfileAvatar';
 import { useProfile, useProfileId } from '../../components/app/ProfileScope';
 import { useToday } from '../../components/app/useClock';
 import { CHANGE_KINDS } from '../../domain/model';
@@ -77,7 +78,8 @@ function UnseenSummary() {
 /** Describes the profile of the enclosing `ProfileScope`. */
 export function ChildCard({ onPress }: { onPress: () => void }) {
   const { t } = useTranslation();
-  const { id: profileId, studentName, className, schoolName, isEnrolled } = useProfile();
+  const profile = useProfile();
+  const { id: profileId, studentName, className, schoolName, isEnrolled } = profile;
   const isActive = useAppSelector(selectActiveProfileId) === profileId;
   const isLoaded = useAppSelector((state) => selectIsJournalLoaded(state, profileId));
   if (!isLoaded) return <SkeletonRows rowCount={3} />;
@@ -85,7 +87,7 @@ export function ChildCard({ onPress }: { onPress: () => void }) {
   return (
     <Card isPadded={false} accessibilityHint={t('family.switchHint')} onPress={onPress}>
       <View className="flex-row items-center gap-3 py-3 pl-4 pr-3">
-        <Avatar name={studentName} variant="solid" />
+        <ProfileAvatar profile={profile} />
         <View className="flex-1">
           <Text variant="section">{studentName}</Text>
           <Text variant="detail" numberOfLines={2}>

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Avatar, Text } from '../../components';
+import { Text } from '../../components';
+import { ProfileAvatar } from '../../components/accounts/ProfileAvatar';
 import { useProfile } from '../../components/app/ProfileScope';
 import { useToday } from '../../components/app/useClock';
 import { useFormatters } from '../../translations/useFormatters';
@@ -10,10 +11,11 @@ export function ProfileSummary() {
   const { t } = useTranslation();
   const { formatTimestamp } = useFormatters();
   const today = useToday();
-  const { studentName, className, schoolName, lastSyncAt } = useProfile();
+  const profile = useProfile();
+  const { studentName, className, schoolName, lastSyncAt } = profile;
   return (
     <View className="flex-row items-center gap-3.5 px-1 pb-1">
-      <Avatar name={studentName} variant="solid" size="large" />
+      <ProfileAvatar profile={profile} size="large" />
       <View className="flex-1">
         <Text variant="headline" role="heading">
           {studentName}

@@ -3,7 +3,8 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
-import { Avatar, Icon, IconButton, Text } from '../../components';
+import { Icon, IconButton, Text } from '../../components';
+import { ProfileAvatar } from '../../components/accounts/ProfileAvatar';
 import { describeStudent } from '../../components/accounts/studentDescription';
 import { useProfile } from '../../components/app/ProfileScope';
 import { selectProfiles } from '../../store/accounts/accountSelectors';
@@ -29,7 +30,7 @@ export function ProfileHeader({ action }: { action?: ReactNode }) {
         onPress={() => setIsSwitcherOpen(true)}
         className="min-h-11 flex-1 flex-row items-center gap-2.5 active:opacity-60"
       >
-        <Avatar name={profile.studentName} variant="solid" />
+        <ProfileAvatar profile={profile} />
         <View className="flex-1">
           <View className="flex-row items-center">
             <Text

@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Avatar, Divider, Icon, ListRow, OptionRow, Overlay } from '../../components';
+import { Divider, Icon, ListRow, OptionRow, Overlay } from '../../components';
+import { ProfileAvatar } from '../../components/accounts/ProfileAvatar';
 import { ProfileStatusTag } from '../../components/accounts/ProfileStatusTag';
 import { describeStudent } from '../../components/accounts/studentDescription';
 import { useProfileId } from '../../components/app/ProfileScope';
@@ -44,7 +45,7 @@ function SwitcherRows({ onClose }: { onClose: () => void }) {
     value: profile.id,
     label: profile.studentName,
     detail: describeStudent(profile, profiles, t),
-    leading: <Avatar name={profile.studentName} variant="solid" />,
+    leading: <ProfileAvatar profile={profile} />,
     trailing: <ProfileStatusTag profile={profile} />,
   }));
 

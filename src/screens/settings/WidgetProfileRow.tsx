@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Avatar } from '../../components';
+import { ProfileAvatar } from '../../components/accounts/ProfileAvatar';
 import { describeStudent } from '../../components/accounts/studentDescription';
 import { useSaveSettings } from '../../components/settings/useSaveSettings';
 import { selectWidgetProfile } from '../../services/background/widgetUpdates';
@@ -26,7 +26,7 @@ export function WidgetProfileRow() {
         value: profile.id,
         label: profile.studentName,
         detail: describeStudent(profile, profiles, t),
-        leading: <Avatar name={profile.studentName} variant="solid" />,
+        leading: <ProfileAvatar profile={profile} />,
       }))}
       value={widgetProfile.id}
       valueLabel={formatFirstNames([widgetProfile])}
