@@ -53,9 +53,6 @@ export function LastSyncCard() {
       {problem === 'offline' && (
         <Banner variant="offline" message={t('home.lastSync.offline')} className="mx-4 mb-4" />
       )}
-      {!isEnrolled && (
-        <Banner variant="info" message={t('home.lastSync.enrolmentEnded')} className="mx-4 mb-4" />
-      )}
     </Card>
   );
 }

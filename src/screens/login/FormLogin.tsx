@@ -11,6 +11,7 @@ import { LoginErrorCard } from './LoginErrorCard';
 import { LoginHeader } from './LoginHeader';
 import { LoginInput } from './LoginInput';
 import { LoginIntroduction, type LoginStepProps } from './LoginIntroduction';
+import { StopSyncingButton } from './StopSyncingButton';
 
 export function FormLogin({ method, flow, reloginAccountId }: LoginStepProps<FormLoginMethod>) {
   const { t } = useTranslation();
@@ -35,12 +36,17 @@ export function FormLogin({ method, flow, reloginAccountId }: LoginStepProps<For
     flow.submitValues(values);
   });
 
+  const stopSyncingButton = reloginAccountId !== undefined && (
+    <StopSyncingButton accountId={reloginAccountId} onConfirm={flow.closeScreen} />
+  );
+
   return (
     <ScrollScreen
       header={<LoginHeader method={method} />}
       footer={
         <>
           {flow.error && <LoginErrorCard error={flow.error} />}
+          {flow.error && stopSyncingButton}
           <Button
             label={t(flow.isBusy ? 'accounts.login.signingIn' : 'accounts.login.signIn')}
             isLoading={flow.isBusy}
@@ -67,6 +73,7 @@ export function FormLogin({ method, flow, reloginAccountId }: LoginStepProps<For
       {fields.some(({ inputKind }) => inputKind === 'password') && (
         <PrivacyNote text={t('accounts.addAccount.privacy')} />
       )}
+      {!flow.error && stopSyncingButton}
       {flow.discardDialog}
     </ScrollScreen>
   );

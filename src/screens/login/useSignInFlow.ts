@@ -73,10 +73,14 @@ export function useSignInFlow({ loginMethodId, reloginAccountId }: RootParams['L
     }
   }
 
-  async function renewLogin(account: PendingAccount, students: Student[]) {
-    void refresh.refreshProfiles(await accounts.addProfiles(account, students), true);
+  function closeScreen() {
     allowLeaving();
     if (isMountedRef.current) navigation.goBack();
+  }
+
+  async function renewLogin(account: PendingAccount, students: Student[]) {
+    void refresh.refreshProfiles(await accounts.addProfiles(account, students), true);
+    closeScreen();
   }
 
   async function signIn(values: LoginValues) {
@@ -102,6 +106,7 @@ export function useSignInFlow({ loginMethodId, reloginAccountId }: RootParams['L
     pending,
     discardDialog,
     setHasTypedText,
+    closeScreen,
     error: mutation.error,
     /** Stays true after the last step, while the screen closes. */
     isBusy: mutation.isPending || (mutation.isSuccess && pending === null),

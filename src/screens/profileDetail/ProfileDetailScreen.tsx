@@ -1,16 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Banner,
-  ListRow,
-  RowGroup,
-  ScrollScreen,
-  SectionHeader,
-  SettingsRow,
-} from '../../components';
+import { ListRow, RowGroup, ScrollScreen, SectionHeader, SettingsRow } from '../../components';
 import { ExistingProfileScope } from '../../components/accounts/ExistingProfileScope';
 import { LoginMethodTile } from '../../components/accounts/LoginMethodTile';
+import { NotSyncingBanner } from '../../components/accounts/NotSyncingBanner';
 import { BackHeader } from '../../components/app/BackHeader';
 import { useProfile } from '../../components/app/ProfileScope';
 import { SyncBanner } from '../../components/app/SyncBanner';
@@ -97,9 +91,7 @@ function ProfileDetail() {
     <ScrollScreen header={<BackHeader title={t('accounts.detail.title')} />}>
       <ProfileSummary />
       <SyncBanner />
-      {!isEnrolled && (
-        <Banner variant="info" icon="sync-disabled" message={t('accounts.detail.notSyncing')} />
-      )}
+      {!isEnrolled && <NotSyncingBanner />}
       <ClassRows />
       <SectionHeader title={t('accounts.detail.account')} />
       <AccountRows />

@@ -1,27 +1,14 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmDialog, SettingsRow, useAppToast } from '../../components';
+import { SettingsRow } from '../../components';
+import { StopSyncingDialog } from '../../components/accounts/StopSyncingDialog';
 import { useProfileId } from '../../components/app/ProfileScope';
-import { useServices } from '../../services/ServicesContext';
 
 export function StopSyncingRow() {
   const { t } = useTranslation();
-  const { showToast } = useAppToast();
-  const { accounts } = useServices();
   const profileId = useProfileId();
   const [isConfirming, setIsConfirming] = useState(false);
-  const { mutate } = useMutation({
-    mutationFn: () => accounts.stopSyncing(profileId),
-    onError: () => showToast(t('accounts.detail.saveFailed')),
-  });
-
-  function stopSyncing() {
-    setIsConfirming(false);
-    mutate();
-  }
-
   return (
     <>
       <SettingsRow
@@ -31,13 +18,10 @@ export function StopSyncingRow() {
         hasChevron={false}
         onPress={() => setIsConfirming(true)}
       />
-      <ConfirmDialog
+      <StopSyncingDialog
+        profileId={profileId}
         isVisible={isConfirming}
-        title={t('accounts.detail.stopSyncingTitle')}
-        message={t('accounts.detail.stopSyncingMessage')}
-        confirmLabel={t('accounts.detail.stopSyncing')}
-        onConfirm={stopSyncing}
-        onCancel={() => setIsConfirming(false)}
+        onClose={() => setIsConfirming(false)}
       />
     </>
   );

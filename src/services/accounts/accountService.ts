@@ -77,6 +77,12 @@ export function createAccountService(context: ServiceContext, dependencies: Acco
     await saveProfileFields(profileId, { isEnrolled: false });
   }
 
+  /** The sync stops the profile again if the journal no longer lists its student. */
+  async function resumeSyncing(profileId: string): Promise<void> {
+    await saveProfileFields(profileId, { isEnrolled: true });
+    await refresh.refreshProfiles([profileId], true);
+  }
+
   return {
     ...createSignInService(context, vault, changeQueue),
     activateProfile,
@@ -84,6 +90,7 @@ export function createAccountService(context: ServiceContext, dependencies: Acco
     fetchSiblings,
     addSiblings,
     stopSyncing,
+    resumeSyncing,
     saveRegisterNumber: (profileId: string, manualRegisterNumber: number | null) =>
       saveProfileFields(profileId, { manualRegisterNumber }),
     removeProfile: (profileId: string, { shouldDeleteShares = false } = {}): Promise<void> =>

@@ -6,6 +6,7 @@ import {
   type CollectionName,
   type Collections,
 } from '../../domain/sync/collections';
+import { isUnavailability } from '../../domain/sync/failures';
 import { getResourceStatus, type ResourceStatus } from '../../domain/sync/resourceStatus';
 import { selectProfile } from '../accounts/accountSelectors';
 import type { RootState } from '../rootReducer';
@@ -31,6 +32,14 @@ export function selectScope(
   return selectCollection(state, profileId, 'scopes').find(({ id }) => id === scopeKey);
 }
 
+/** The last sync of an ended enrolment is refused, which says nothing about its stored records. */
+function omitLastFailures(scopes: ScopeState[]): ScopeState[] {
+  return scopes.flatMap((scope) => {
+    if (scope.loadedAt !== null) return { ...scope, failure: null };
+    return scope.failure && isUnavailability(scope.failure.kind) ? scope : [];
+  });
+}
+
 /** With `weekStart`, the status of that timetable week alone. Compare results with `shallowEqual`. */
 export const selectResourceStatus: (
   state: RootState,
@@ -41,17 +50,17 @@ export const selectResourceStatus: (
   [
     (state: RootState, profileId: string) => selectCollection(state, profileId, 'scopes'),
     (state: RootState, profileId: string) => selectProfile(state, profileId)?.features,
+    (state: RootState, profileId: string) => selectProfile(state, profileId)?.isEnrolled,
     (_state: RootState, _profileId: string, resource: Resource) => resource,
     (_state: RootState, _profileId: string, _resource: Resource, weekStart?: DateString) =>
       weekStart,
   ],
-  (scopes, features, resource, weekStart): ResourceStatus => {
+  (scopes, features, isEnrolled, resource, weekStart): ResourceStatus => {
     if (!features?.includes(resource)) return { state: 'unavailable', reason: 'notOffered' };
-    return getResourceStatus(
-      scopes.filter(
-        (scope) => scope.resource === resource && (!weekStart || scope.weekStart === weekStart),
-      ),
+    const resourceScopes = scopes.filter(
+      (scope) => scope.resource === resource && (!weekStart || scope.weekStart === weekStart),
     );
+    return getResourceStatus(isEnrolled ? resourceScopes : omitLastFailures(resourceScopes));
   },
 );
 

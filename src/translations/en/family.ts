@@ -5,7 +5,7 @@ export const family = {
   notPublished: 'Not published',
   notAvailable: 'Not available',
   notDownloaded: 'Not downloaded',
-  enrolmentEnded: 'The enrolment has ended.',
+  enrolmentEnded: 'This profile isn’t syncing.',
   mayBeOutdated: 'May be out of date. Last sync: {{time}}.',
   syncFailed: 'Couldn’t sync yet.',
   needsRelogin: 'The login has expired, so this may be out of date.',

@@ -57,7 +57,6 @@ export const home = {
     title: 'Last sync',
     never: 'Not synced yet',
     inProgress: 'Syncing…',
-    enrolmentEnded: 'The enrolment has ended, so nothing new arrives.',
     offline: 'No connection. Showing saved data.',
     refresh: 'Sync now',
   },

@@ -15,10 +15,17 @@ export const sync = {
     outdated: 'This couldn’t be refreshed, so it may be out of date.',
     unreadable: 'Some data from the e-journal could not be read.',
   },
+  stopped: {
+    message:
+      'This profile isn’t syncing: the enrolment has ended, or you stopped it. Its data stays readable.',
+    resume: 'Resume syncing',
+    notListed: 'The e-journal no longer lists this student.',
+    offer: 'Left the school? Stop syncing',
+  },
   placeholders: {
     offline: 'This hasn’t been downloaded yet. Connect to load it.',
     needsRelogin: 'Sign in again to load this.',
-    notEnrolled: 'This wasn’t downloaded before the enrolment ended.',
+    notEnrolled: 'This wasn’t downloaded before syncing stopped.',
     notOffered: 'The school doesn’t offer this to your account.',
     notPublishedTitle: 'Timetable not published',
     notPublished: 'The school hasn’t published the timetable for this week.',

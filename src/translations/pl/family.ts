@@ -8,7 +8,7 @@ export const family: PolishTranslation<typeof english> = {
   notPublished: 'Nie opublikowano',
   notAvailable: 'Plan niedostępny',
   notDownloaded: 'Nie pobrano',
-  enrolmentEnded: 'Nauka w tej szkole się zakończyła.',
+  enrolmentEnded: 'Ten profil się nie synchronizuje.',
   mayBeOutdated: 'Dane mogą być nieaktualne. Ostatnia synchronizacja: {{time}}.',
   syncFailed: 'Nie udało się jeszcze pobrać danych.',
   needsRelogin: 'Sesja wygasła, więc dane mogą być nieaktualne.',

@@ -58,9 +58,8 @@ export const home: PolishTranslation<typeof english> = {
   retrySection: 'Wczytaj ponownie',
   lastSync: {
     title: 'Ostatnia synchronizacja',
-    never: 'Jeszcze bez synchronizacji',
+    never: 'Jeszcze nie było',
     inProgress: 'Trwa synchronizacja…',
-    enrolmentEnded: 'Nauka w tej szkole się zakończyła, więc dane się nie odświeżają.',
     offline: 'Brak internetu. Widzisz zapisane dane.',
     refresh: 'Synchronizuj teraz',
   },

@@ -18,10 +18,17 @@ export const sync: PolishTranslation<typeof english> = {
     outdated: 'Nie udało się odświeżyć tych danych. Mogą być nieaktualne.',
     unreadable: 'Części danych z e-dziennika nie udało się odczytać.',
   },
+  stopped: {
+    message:
+      'Ten profil się nie synchronizuje: nauka w tej szkole się zakończyła albo synchronizację wyłączono. Dane są nadal dostępne.',
+    resume: 'Wznów synchronizację',
+    notListed: 'Tego ucznia nie ma już w e-dzienniku.',
+    offer: 'Koniec nauki? Wyłącz synchronizację',
+  },
   placeholders: {
     offline: 'Te dane nie zostały jeszcze pobrane. Połącz się z internetem.',
     needsRelogin: 'Zaloguj się ponownie, aby pobrać te dane.',
-    notEnrolled: 'Tych danych nie pobrano przed końcem nauki w tej szkole.',
+    notEnrolled: 'Tych danych nie pobrano przed zakończeniem synchronizacji.',
     notOffered: 'Szkoła nie udostępnia tej funkcji na Twoim koncie.',
     notPublishedTitle: 'Plan nie został opublikowany',
     notPublished: 'Szkoła nie opublikowała planu lekcji na ten tydzień.',
