@@ -18,6 +18,7 @@ import { selectIsResourceAvailable } from '../../store/journal/journalSelectors'
 import { ArchivedSubject } from './ArchivedSubject';
 import { AverageSettings } from './AverageSettings';
 import { GradesOverview } from './GradesOverview';
+import { HiddenNewGradesBanner } from './HiddenNewGradesBanner';
 import { SchoolYearControl } from './SchoolYearControl';
 import { SubjectRow } from './SubjectRow';
 
@@ -93,6 +94,7 @@ export function GradesScreen() {
           <View className="gap-3 pb-3">
             <SchoolYearControl startYear={startYear} onChange={setSelectedStartYear} />
             {(isAvailable || !summary.isEmpty) && <PeriodControl />}
+            {!isArchived && !summary.isEmpty && <HiddenNewGradesBanner />}
             {!summary.isEmpty && (
               <GradesOverview summary={summary} startYear={startYear} isArchived={isArchived} />
             )}

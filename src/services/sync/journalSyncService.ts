@@ -1,12 +1,14 @@
 import { millisecondsInHour } from 'date-fns/constants';
 
 import type { DateString, JournalFailure } from '../../domain/model';
+import { getToday } from '../../domain/schoolTime';
 import { isLoginRefusal, isUnavailability } from '../../domain/sync/failures';
 import { hasElapsed } from '../../domain/sync/syncSchedule';
 import { toJournalFailure } from '../../journals/journalError';
 import type { SyncTask } from '../../journals/syncTask';
 import { selectProfile, selectProfileAccount } from '../../store/accounts/accountSelectors';
 import { syncFailed, syncSucceeded } from '../../store/accounts/accountsSlice';
+import { expireLessonChanges } from '../../store/changes/changeThunks';
 import { selectCollection } from '../../store/journal/journalSelectors';
 import { connectivityChanged } from '../../store/status/statusSlice';
 import type { ProfileConnection } from '../accounts/sessionPool';
@@ -43,6 +45,7 @@ export function createJournalSyncService(serviceContext: ServiceContext) {
   }
 
   async function runSync(profileId: string, isManual: boolean): Promise<void> {
+    store.dispatch(expireLessonChanges(profileId, getToday()));
     if (!canSync(profileId) || !(await checkIsOnline())) return;
     const outcomes = await syncJournal(serviceContext, profileId, isManual).catch(
       (error: unknown) => [toJournalFailure(error)],

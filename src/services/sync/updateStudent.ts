@@ -1,8 +1,9 @@
-import { isEqual, pickBy } from 'es-toolkit';
+import { isEqual, pickBy, without } from 'es-toolkit';
 
-import type { Profile, Student } from '../../domain/model';
+import { CHANGE_KINDS, type Profile, type Student } from '../../domain/model';
 import { selectProfile } from '../../store/accounts/accountSelectors';
 import { profileUpdated } from '../../store/accounts/accountsSlice';
+import { changesSeen } from '../../store/changes/changesSlice';
 import { mergeCollection } from '../../store/journal/journalThunks';
 import type { AppThunk } from '../../store/openStore';
 
@@ -26,6 +27,11 @@ export function updateStudent(profileId: string, student: Student): AppThunk {
     ) as Partial<Profile>;
     dispatch(profileUpdated({ profileId, fields: changedFields }));
 
+    if (!isSameYear) {
+      // Last year's records leave the screens that clear their marks; messages stay in the inbox.
+      for (const kind of without(CHANGE_KINDS, 'message'))
+        dispatch(changesSeen({ profileId, kind }));
+    }
     if (!isSameClass) {
       // The new class's first load is not news, and its subjects and teachers have new ids.
       dispatch(mergeCollection(profileId, 'scopes', [], { isRemovable: () => true }));

@@ -4,13 +4,18 @@ import { uniq } from 'es-toolkit';
 import { hasOnlyZeroWeights } from '../../domain/averages';
 import { calculateOverallHistory } from '../../domain/grades/averageHistory';
 import { createForecast } from '../../domain/grades/forecast';
-import { summarizeGrades, type SubjectSummary } from '../../domain/grades/gradeSummary';
+import { isInPeriod, summarizeGrades, type SubjectSummary } from '../../domain/grades/gradeSummary';
 import type { Grade } from '../../domain/model';
 import type { Period } from '../../domain/period';
 import { selectSchoolYear } from '../accounts/accountSelectors';
+import { selectUnseenRecordIds } from '../changes/changeSelectors';
 import { selectCollection } from '../journal/journalSelectors';
 import type { RootState } from '../rootReducer';
-import { selectAverageOptions, selectGradeThresholds } from './gradePreferenceSelectors';
+import {
+  selectAverageOptions,
+  selectGradePeriod,
+  selectGradeThresholds,
+} from './gradePreferenceSelectors';
 
 const RECENT_GRADE_COUNT = 5;
 
@@ -78,6 +83,17 @@ export function selectSubjectSummary(
   const { subjects } = selectGradeSummary(state, profileId, period, startYear);
   return subjects.find((summary) => summary.subject === subject);
 }
+
+/** True when the selected term leaves out a grade that has a "New" mark. */
+export const selectHasHiddenNewGrades = createSelector(
+  [
+    selectCurrentGrades,
+    (state: RootState, profileId: string) => selectUnseenRecordIds(state, profileId, 'grade'),
+    selectGradePeriod,
+  ],
+  (grades, unseenIds, period) =>
+    grades.some((grade) => unseenIds.has(grade.id) && !isInPeriod(grade, period)),
+);
 
 export const selectForecast = createSelector(
   [

@@ -1,7 +1,12 @@
 export const grades = {
   title: 'Grades',
   behaviour: 'Behaviour',
-  period: { label: 'Period', year: 'Year', wholeYear: 'Whole year' },
+  period: {
+    hiddenNew: 'There are new grades outside this term.',
+    label: 'Period',
+    year: 'Year',
+    wholeYear: 'Whole year',
+  },
   kinds: {
     normal: 'Grade',
     semesterProposed: 'Proposed for term {{term}}',
@@ -174,7 +179,8 @@ export const grades = {
     behaviourCondition: 'Behaviour at least “bardzo dobre”',
     noBehaviour: 'No behaviour grade yet',
     status: { sufficient: 'Met', insufficient: 'Not met', unknown: 'Not known yet' },
-    rules: 'Honours are awarded from year 4. These rules were last confirmed for 2025/26.',
+    rules:
+      'Honours are awarded from year 4 of primary school. These rules were last confirmed for 2025/26.',
   },
   thresholds: {
     title: 'Grade thresholds',

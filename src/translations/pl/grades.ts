@@ -4,7 +4,12 @@ import type { PolishTranslation } from '../polishTranslation';
 export const grades: PolishTranslation<typeof english> = {
   title: 'Oceny',
   behaviour: 'Zachowanie',
-  period: { label: 'Okres', year: 'Rok', wholeYear: 'Cały rok' },
+  period: {
+    hiddenNew: 'Są nowe oceny spoza tego semestru.',
+    label: 'Okres',
+    year: 'Rok',
+    wholeYear: 'Cały rok',
+  },
   kinds: {
     normal: 'Ocena',
     semesterProposed: 'Proponowana za semestr {{term}}',
@@ -187,7 +192,8 @@ export const grades: PolishTranslation<typeof english> = {
       insufficient: 'Niespełnione',
       unknown: 'Jeszcze nie wiadomo',
     },
-    rules: 'Wyróżnienie przyznaje się od klasy 4. Zasady potwierdzone ostatnio dla roku 2025/26.',
+    rules:
+      'Wyróżnienie przyznaje się od klasy 4 szkoły podstawowej. Zasady potwierdzone ostatnio dla roku 2025/26.',
   },
   thresholds: {
     title: 'Progi ocen',
