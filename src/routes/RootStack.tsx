@@ -2,7 +2,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { ActiveProfileScope, PinnedProfileScope } from '../components/app/ProfileScope';
+import { ActiveProfileScope } from '../components/app/ProfileScope';
 import { AboutScreen } from '../screens/about/AboutScreen';
 import { AddAccountScreen } from '../screens/addAccount/AddAccountScreen';
 import { AddSiblingScreen } from '../screens/addSibling/AddSiblingScreen';
@@ -35,6 +35,7 @@ import { WhatsNewScreen } from '../screens/whatsNew/WhatsNewScreen';
 import { selectActiveProfileId } from '../store/accounts/accountSelectors';
 import { useAppSelector } from '../store/hooks';
 import { MainTabs } from './MainTabs';
+import { PinnedProfileScope } from './PinnedProfileScope';
 import type { RootParams } from './routeParams';
 
 const Stack = createStackNavigator<RootParams>();

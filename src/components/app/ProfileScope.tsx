@@ -1,10 +1,8 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { createContext, use, useCallback, useState, type PropsWithChildren } from 'react';
+import { createContext, use, type PropsWithChildren } from 'react';
 
 import type { Profile } from '../../domain/model';
 import { selectActiveProfileId, selectProfile } from '../../store/accounts/accountSelectors';
-import { profileActivated } from '../../store/accounts/accountsSlice';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useAppSelector } from '../../store/hooks';
 
 const ProfileContext = createContext<Profile | null>(null);
 const ProfileIdContext = createContext<string | null>(null);
@@ -25,23 +23,6 @@ export function ProfileScope({
 
 export function ActiveProfileScope({ children }: PropsWithChildren) {
   return <ProfileScope profileId={useAppSelector(selectActiveProfileId)}>{children}</ProfileScope>;
-}
-
-/**
- * Keeps the profile that was active when the screen opened, even if a notification tap activates
- * another. Returning to the screen activates its profile again, for the screens that it opens.
- */
-export function PinnedProfileScope({ children }: PropsWithChildren) {
-  const dispatch = useAppDispatch();
-  const [profileId] = useState(useAppSelector(selectActiveProfileId));
-
-  useFocusEffect(
-    useCallback(() => {
-      if (profileId) dispatch(profileActivated(profileId));
-    }, [dispatch, profileId]),
-  );
-
-  return <ProfileScope profileId={profileId}>{children}</ProfileScope>;
 }
 
 /** Prefer this to `useProfile` in lists: a profile changes with every sync, its id never. */

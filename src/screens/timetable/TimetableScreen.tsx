@@ -11,6 +11,7 @@ import { selectSyncProblem } from '../../store/accounts/accountSelectors';
 import { useAppSelector } from '../../store/hooks';
 import { selectDefaultGridDate } from '../../store/timetable/timetableSelectors';
 import { RefreshWeekButton } from './RefreshWeekButton';
+import { useLeavePastWeek } from './useLeavePastWeek';
 import { useWeekRefresh } from './useWeekRefresh';
 import { WeekBar } from './WeekBar';
 import { WeekContent } from './WeekContent';
@@ -38,6 +39,9 @@ export function TimetableScreen({ navigation, route }: TabScreenProps<'Timetable
     });
   }, [navigation, weekStart, hasTimetable]);
 
+  const resetWeek = useCallback(() => navigation.setParams({ date: undefined }), [navigation]);
+  useLeavePastWeek(weekStart, today, resetWeek);
+
   const stepWeek = useCallback(
     (weekCount: number) =>
       navigation.setParams({ date: addDaysToDate(weekStart, weekCount * daysInWeek) }),
@@ -55,7 +59,7 @@ export function TimetableScreen({ navigation, route }: TabScreenProps<'Timetable
             weekStart={weekStart}
             isDefaultWeek={weekStart === getWeekStart(defaultDate)}
             onStep={stepWeek}
-            onReset={() => navigation.setParams({ date: undefined })}
+            onReset={resetWeek}
           />
         )
       }
