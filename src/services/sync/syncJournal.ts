@@ -70,16 +70,17 @@ export async function syncJournal(
   // After the year's end, the journal can switch to the next one at any time. Its lists would then
   // replace last year's records, so the identity must be confirmed before any of them is stored.
   const isAfterSchoolYear = today > storedStudent.schoolYear.endDate;
-  if (
-    !isAfterSchoolYear &&
-    !isDue(IDENTITY_SCOPE_KEY, sessions.getAdapter(systemType).identityRefresh)
-  ) {
-    return syncResources(connection);
+  const pendingOutcomes = isAfterSchoolYear ? null : syncResources(connection);
+  const { identityRefresh } = sessions.getAdapter(systemType);
+  if (pendingOutcomes && !isDue(IDENTITY_SCOPE_KEY, identityRefresh)) {
+    const outcomes = await pendingOutcomes;
+    // A journal stops serving a student when the enrolment ends, which only the identity confirms.
+    if (!outcomes.some((failure) => failure?.kind === 'unsupportedAccount')) return outcomes;
   }
 
   const [{ student, failure }, earlyOutcomes] = await Promise.all([
     fetchIdentity(connection),
-    isAfterSchoolYear ? null : syncResources(connection),
+    pendingOutcomes,
   ]);
   if (student) store.dispatch(updateStudent(profileId, student));
   store.dispatch(recordScope(profileId, { id: IDENTITY_SCOPE_KEY, resource: 'identity', failure }));
