@@ -3,6 +3,7 @@ import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigat
 import type { StackScreenProps } from '@react-navigation/stack';
 
 import type { DateString, EventContent } from '../domain/model';
+import type { Period } from '../domain/period';
 
 export type TabParams = {
   Home: undefined;
@@ -30,7 +31,7 @@ export type ProfileRouteParams = {
     initialValues?: { recipientName: string | null; subject: string; text: string };
   };
   Attendance: undefined;
-  SubjectAttendance: { subject: string };
+  SubjectAttendance: { subject: string; period: Period };
   Comments: undefined;
   Announcements: undefined;
 };

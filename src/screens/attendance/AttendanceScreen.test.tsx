@@ -71,3 +71,15 @@ it('shows a dash for a term without entries', async () => {
   expect(screen.getByText('—')).toBeOnTheScreen();
   expect(screen.getByText('No attendance yet')).toBeOnTheScreen();
 });
+
+it('opens a subject in the period of its row', async () => {
+  await openAttendance(LIBRUS_LOGINS.student);
+  await press('Period, School year');
+  await press('Term 1', 'radio');
+  await press('By subject', 'tab');
+
+  await press(/^Geografia, /);
+
+  expect(screen.getByRole('heading', { name: 'Geografia' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Period, Term 1' })).toBeOnTheScreen();
+});

@@ -1,4 +1,3 @@
-import type { ListRenderItemInfo } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -30,12 +29,12 @@ type AttendanceItem = AttendanceDay | SubjectAttendance[];
 
 const getItemKey = (item: AttendanceItem) => (Array.isArray(item) ? 'subjects' : item.date);
 
-function renderItem({ item }: ListRenderItemInfo<AttendanceItem>) {
+function renderItem(item: AttendanceItem, period: Period) {
   if (!Array.isArray(item)) return <AttendanceDayCard day={item} />;
   return (
     <RowGroup>
       {item.map((summary) => (
-        <SubjectAttendanceRow key={summary.subject} summary={summary} />
+        <SubjectAttendanceRow key={summary.subject} summary={summary} period={period} />
       ))}
     </RowGroup>
   );
@@ -88,7 +87,7 @@ export function AttendanceScreen() {
       summary={hasSummary && summary}
       data={view === 'subject' && hasEntries ? [subjects] : days}
       keyExtractor={getItemKey}
-      renderItem={renderItem}
+      renderItem={({ item }) => renderItem(item, period)}
       emptyState={
         <EmptyState
           icon="how-to-reg"

@@ -7,11 +7,17 @@ import { ProgressBar, SubjectTile, Text } from '../../components';
 import { getAttendanceLevel } from '../../components/attendance/attendanceAppearance';
 import { describeMargin } from '../../components/attendance/attendanceLabels';
 import type { SubjectAttendance } from '../../domain/attendance/attendanceSummary';
+import type { Period } from '../../domain/period';
 import { useFormatters } from '../../translations/useFormatters';
 
 const LEVEL_COLORS = { normal: 'success', low: 'warning', critical: 'accent' } as const;
 
-export function SubjectAttendanceRow({ summary }: { summary: SubjectAttendance }) {
+interface SubjectAttendanceRowProps {
+  summary: SubjectAttendance;
+  period: Period;
+}
+
+export function SubjectAttendanceRow({ summary, period }: SubjectAttendanceRowProps) {
   const { t } = useTranslation();
   const { formatPercent } = useFormatters();
   const navigation = useNavigation();
@@ -25,7 +31,9 @@ export function SubjectAttendanceRow({ summary }: { summary: SubjectAttendance }
       role="button"
       aria-label={compact([title, formatPercent(percentage), marginText]).join(', ')}
       disabled={subject === null}
-      onPress={() => subject !== null && navigation.navigate('SubjectAttendance', { subject })}
+      onPress={() =>
+        subject !== null && navigation.navigate('SubjectAttendance', { subject, period })
+      }
       className="flex-row items-center gap-3 px-4 py-3 active:opacity-60"
     >
       <SubjectTile subject={title} />

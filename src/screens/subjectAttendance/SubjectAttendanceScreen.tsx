@@ -17,7 +17,6 @@ import {
   findUnexcusedAbsences,
   groupAttendanceByDate,
 } from '../../domain/attendance/attendanceSummary';
-import type { Period } from '../../domain/period';
 import type { RootScreenProps } from '../../routes/routeParams';
 import { selectSubjectAttendance } from '../../store/attendance/attendanceSelectors';
 import { useAppSelector } from '../../store/hooks';
@@ -31,7 +30,7 @@ export function SubjectAttendanceScreen({ route }: RootScreenProps<'SubjectAtten
   const { t } = useTranslation();
   const { formatLongDate } = useFormatters();
   const profileId = useProfileId();
-  const [period, setPeriod] = useState<Period>('year');
+  const [period, setPeriod] = useState(route.params.period);
   const summary = useAppSelector((state) =>
     selectSubjectAttendance(state, profileId, period, subject),
   );
