@@ -80,9 +80,9 @@ describe('sending', () => {
   }
 
   it('lists the form tutor apart, and teachers with their subjects', async () => {
-    const { recipients, profile } = await createDraft();
+    const { recipients } = await createDraft();
     expect(recipients.filter(({ group }) => group === 'formTutors')).toMatchObject([
-      { name: profile.student.formTutorName },
+      { name: 'Nowak Anna' },
     ]);
     expect(recipients.map(({ description }) => description).join()).toContain('Matematyka');
   });

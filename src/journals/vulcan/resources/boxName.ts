@@ -15,3 +15,8 @@ export function parseBoxName(boxName: string): BoxName {
     BOX_NAME_PATTERN.exec(text) ?? [];
   return { personName, roleLetter, pupilName };
 }
+
+/** A box writes the surname, which can have several words, before the first name. */
+export function toFirstNameOrder(personName: string): string {
+  return personName.replace(/^(.+?)\s+(\S+)$/, '$2 $1');
+}

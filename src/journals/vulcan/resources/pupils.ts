@@ -14,7 +14,7 @@ import { normalizeUnitUrl, SYSTEM_TYPE } from '../api/hosts';
 import type { PupilReference } from '../api/pupilClient';
 import { dateSchema, withLegacyNames } from '../schemas/dates';
 import { createListSchema, joinNames, optionalTextSchema } from '../schemas/fields';
-import { parseBoxName } from './boxName';
+import { parseBoxName, toFirstNameOrder } from './boxName';
 import { createSchoolYear, periodRowSchema, selectCurrentPeriods } from './schoolYear';
 
 const MESSAGE_RESOURCES: Resource[] = ['inbox', 'sent', 'recipients'];
@@ -131,7 +131,7 @@ export function toStudent(row: PupilRow, source: PupilSource): Student {
     schoolName: ConstituentUnit.Name ?? Unit.Name ?? '',
     classKey: null,
     registerNumber: Journal?.PupilNumber || null,
-    formTutorName: formTutor ? parseBoxName(formTutor.Name).personName : null,
+    formTutorName: formTutor ? toFirstNameOrder(parseBoxName(formTutor.Name).personName) : null,
     schoolYear: createSchoolYear(periods, journalRange, source.today),
     isEnrolled: periods.length > 0 || Boolean(Journal ?? MessageBox),
     features: getFeatures(reference),
