@@ -11,7 +11,7 @@ import { mergeCollection } from '../../store/journal/journalThunks';
 import { selectMessage, selectMessageBody } from '../../store/messages/messageSelectors';
 import type { ProfileConnection } from '../accounts/sessionPool';
 import type { ServiceContext } from '../serviceContext';
-import { getSyncQueryKey, type JournalSyncService } from '../sync/journalSyncService';
+import type { JournalSyncService } from '../sync/journalSyncService';
 import type { RequestFailure } from './requestFailure';
 
 function isFresh(scope: ScopeState | undefined): scope is ScopeState {
@@ -50,10 +50,6 @@ export function createMailbox(
     const { session, context, runRequest } = await sessions.connectProfile(profileId);
     const body = await runRequest(() => session.openMessage(context, message, storedBody));
     store.dispatch(mergeCollection(profileId, 'messageBodies', [body]));
-    // A running sync can have listed the message as unread, and store that list later.
-    if (queryClient.isFetching({ queryKey: getSyncQueryKey(profileId, 'full') }) > 0) {
-      void journalSync.syncProfile(profileId, false).then(() => markAsRead(profileId, messageId));
-    }
     await markAsRead(profileId, messageId);
     return null;
   }

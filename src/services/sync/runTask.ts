@@ -1,6 +1,6 @@
-import { uniq } from 'es-toolkit';
+import { difference, uniq } from 'es-toolkit';
 
-import type { JournalFailure, MessageBody, Resource } from '../../domain/model';
+import type { JournalFailure, Message, MessageBody, Resource } from '../../domain/model';
 import { toJournalFailure } from '../../journals/journalError';
 import type { RecordBatch, ResourceTask, SyncTask } from '../../journals/syncTask';
 import { profileUpdated } from '../../store/accounts/accountsSlice';
@@ -27,6 +27,22 @@ function reconcileMessages(profileId: string, bodies: MessageBody[]): AppThunk {
     const readIds = inbox.filter(({ isRead }) => isRead).map(({ id }) => id);
     dispatch(changesSeen({ profileId, kind: 'message', recordIds: readIds }));
   };
+}
+
+/** The journal can have listed a message as unread just before the user opened it. */
+function keepOpenedMessagesRead(
+  batch: RecordBatch<Resource>,
+  previousInbox: readonly Message[],
+  inbox: readonly Message[],
+): RecordBatch<Resource> {
+  if (inbox === previousInbox) return batch;
+  const getReadIds = (messages: readonly Message[]) =>
+    messages.filter(({ isRead }) => isRead).map(({ id }) => id);
+  const openedIds = new Set(difference(getReadIds(inbox), getReadIds(previousInbox)));
+  const records = batch.records.map((record) =>
+    'isRead' in record && openedIds.has(record.id) ? { ...record, isRead: true } : record,
+  );
+  return { ...batch, records };
 }
 
 function storeBatch(
@@ -67,8 +83,15 @@ export async function runTask(
     isSupplementary: task.isSupplementary ?? false,
   };
 
+  const getInbox = () => selectCollection(store.getState(), profileId, 'inbox');
+  const previousInbox = getInbox();
+
   try {
-    const batch = await runRequest(task.load);
+    const loadedBatch = await runRequest(task.load);
+    const batch =
+      task.resource === 'inbox'
+        ? keepOpenedMessagesRead(loadedBatch, previousInbox, getInbox())
+        : loadedBatch;
     store.dispatch(storeBatch(profileId, task, batch));
     const fieldPaths = uniq(batch.unreadableRecords.map(({ fieldPath }) => fieldPath));
     store.dispatch(
