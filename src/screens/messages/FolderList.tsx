@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, RowGroupItem, ScreenList } from '../../components';
@@ -6,6 +7,7 @@ import { useProfileId } from '../../components/app/ProfileScope';
 import { ResourceNotice } from '../../components/app/ResourceNotice';
 import { ResourcePlaceholder } from '../../components/app/ResourcePlaceholder';
 import { useRefresh } from '../../components/app/useRefresh';
+import { useResourceStatus } from '../../components/app/useResourceStatus';
 import { MessageRow } from '../../components/messages/MessageRow';
 import type { MessageFolder } from '../../domain/model';
 import { useServices } from '../../services/ServicesContext';
@@ -24,6 +26,14 @@ export function FolderList({ folder }: { folder: MessageFolder }) {
   });
   const failure = paging.data ?? null;
   const hasMessages = messages.length > 0;
+  const isFirstPageEmpty = useResourceStatus(folder).state === 'loaded' && !hasMessages;
+  const isLastPageLoaded = paging.isSuccess && failure === null;
+
+  // A journal that pages by date can have older messages behind an empty first page.
+  const { mutate: loadOlderMessages } = paging;
+  useEffect(() => {
+    if (isFirstPageEmpty) loadOlderMessages();
+  }, [isFirstPageEmpty, loadOlderMessages]);
 
   function loadNextPage(): void {
     // The footer of a failure moves the end of the list, which must not start a retry loop.
@@ -57,11 +67,13 @@ export function FolderList({ folder }: { folder: MessageFolder }) {
         <ResourcePlaceholder
           resource={folder}
           emptyState={
-            <EmptyState
-              icon="mail"
-              title={t('messages.list.emptyTitle')}
-              message={t(`messages.list.empty.${folder}`)}
-            />
+            isLastPageLoaded && (
+              <EmptyState
+                icon="mail"
+                title={t('messages.list.emptyTitle')}
+                message={t(`messages.list.empty.${folder}`)}
+              />
+            )
           }
         />
       }

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { LIBRUS_LOGINS } from '../../../dev/journals/librus/testLogins';
 import { VULCAN_LOGINS } from '../../../dev/journals/vulcan/testLogins';
-import { installSchoolDayClock } from '../../../test/support/clock';
+import { installSchoolDayClock, setClock } from '../../../test/support/clock';
 import {
   addFault,
   clearFaults,
@@ -49,6 +50,28 @@ it('offers Retry below the list when an older page fails', async () => {
   await pressAndAwaitRequests(phone, 'Retry');
   expect(phone.getRecords(profileId, 'inbox').length).toBeGreaterThan(50);
   expect(screen.queryByText('Couldn’t load older messages.')).toBeNull();
+});
+
+it('lists older VULCAN messages when the last 120 days have none', async () => {
+  const { phone: earlierPhone } = await createMailboxPhone(VULCAN_MAILBOX);
+  setClock('2027-06-01 10:00');
+  const phone = await createTestPhone({ journals: earlierPhone.journals });
+  const [profileId] = await phone.signIn(VULCAN_MAILBOX.login);
+  expect(phone.getRecords(profileId, 'inbox')).toEqual([]);
+
+  await renderApp(phone);
+  await openMessagesTab(phone);
+
+  expect(await screen.findByRole('button', { name: /Próba chóru/ })).toBeOnTheScreen();
+});
+
+it('says that there are no messages when no page has one', async () => {
+  const phone = await createTestPhone();
+  await phone.signIn(LIBRUS_LOGINS.empty);
+  await renderApp(phone);
+  await openMessagesTab(phone);
+
+  expect(await screen.findByText('No messages')).toBeOnTheScreen();
 });
 
 it('shows the paid-tier state without a compose button on a free eduVULCAN account', async () => {
