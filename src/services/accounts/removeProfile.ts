@@ -1,5 +1,3 @@
-import { noop } from 'es-toolkit';
-
 import { getProfileDirectory } from '../../domain/attachmentPath';
 import {
   selectAccountProfiles,
@@ -42,7 +40,6 @@ export async function removeProfile(
   const activeProfileId = selectActiveProfileId(store.getState());
   if (activeProfileId === null) void computerLinks.unlinkAllBrowsers();
   else await persistence.loadJournal(activeProfileId);
-  void device.widgetHost?.requestRedraw().catch(noop);
 
   // On a full phone, the deletions free the space that the save needs.
   const deletions = [

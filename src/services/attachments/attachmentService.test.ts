@@ -6,7 +6,6 @@ import {
   VULCAN_MAILBOX,
 } from '../../../test/support/mailboxSystems';
 import { getProfileDirectory } from '../../domain/attachmentPath';
-import { profileRemoved } from '../../store/accounts/accountsSlice';
 import { selectMessageBody } from '../../store/messages/messageSelectors';
 import { getProgressQueryKey } from './attachmentService';
 
@@ -119,12 +118,13 @@ describe.each(MAILBOX_SYSTEMS)('a $name attachment', (system) => {
 
   it('writes nothing when its profile is removed during the download', async () => {
     const { phone, profileId, downloadFile, files } = await createAttachmentPhone(system);
-    addFault(phone, system.downloadUrlPattern, {
-      kind: 'rewrittenBody',
-      rewriteBody(body) {
-        phone.store.dispatch(profileRemoved(profileId));
-        return body;
-      },
+    const { sendRequest } = phone.journals;
+    jest.spyOn(phone.journals, 'sendRequest').mockImplementation(async (request, options) => {
+      const response = await sendRequest(request, options);
+      if (system.getDownloadCount(phone.journals) > 0) {
+        await phone.services.accounts.removeProfile(profileId);
+      }
+      return response;
     });
 
     expect(await downloadFile()).toEqual({ kind: 'profileRemoved' });
