@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { EventType, Lesson, LessonPosition, TimeString } from '../../domain/model';
+import { formatLessonPosition } from '../../translations/lessonPosition';
 import { useFormatters } from '../../translations/useFormatters';
 import { formatRoom, formatSlot } from './lessonText';
 
@@ -19,11 +20,8 @@ export function useLessonFormatters() {
     return `${formatTime(range.startTime)}–${formatTime(range.endTime)}`;
   }
 
-  /** `Thu, 14 January, lesson 2` */
-  function formatPosition({ date, slot, startTime }: LessonPosition): string {
-    const dateText = formatMediumDate(date);
-    if (slot !== null) return t('timetable.slotPosition', { date: dateText, slot });
-    return startTime ? `${dateText}, ${formatTime(startTime)}` : dateText;
+  function formatPosition(position: LessonPosition): string {
+    return formatLessonPosition(position, { t, formatMediumDate, formatTime });
   }
 
   /** Null for a lesson that was not moved. */

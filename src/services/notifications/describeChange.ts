@@ -1,7 +1,8 @@
 import { compact, uniq } from 'es-toolkit';
 
-import type { ChangeSummary, DetectedChange, LessonPosition, Profile } from '../../domain/model';
+import type { ChangeSummary, DetectedChange, Profile } from '../../domain/model';
 import { collapseWhitespace } from '../../domain/text';
+import { formatLessonPosition } from '../../translations/lessonPosition';
 import type { Localizer } from '../../translations/localizer';
 
 export interface ChangeDescription {
@@ -23,24 +24,15 @@ export function formatFirstNames(profiles: readonly Pick<Profile, 'studentName'>
   return uniq(names).join(', ');
 }
 
-/** The date is absolute, because the text is still read on later days. */
-function formatPosition(
-  { date, slot }: Pick<LessonPosition, 'date' | 'slot'>,
-  { t, formatMediumDate }: Localizer,
-): string {
-  const dateText = formatMediumDate(date);
-  return slot === null ? dateText : t('timetable.slotPosition', { date: dateText, slot });
-}
-
 function describeLesson(
   lesson: Extract<ChangeSummary, { kind: 'lesson' }>,
   localizer: Localizer,
 ): ChangeDescription {
   const { t } = localizer;
   const { state, subject, teacher, room, movedTo } = lesson;
-  const details = [formatPosition(lesson, localizer)];
+  const details = [formatLessonPosition(lesson, localizer)];
   if (movedTo) {
-    details.push(t('timetable.movedTo', { position: formatPosition(movedTo, localizer) }));
+    details.push(t('timetable.movedTo', { position: formatLessonPosition(movedTo, localizer) }));
   } else if (state === 'substitute') {
     details.push(joinParts([teacher, room && t('notifications.changes.room', { room })], ', '));
   }
@@ -88,7 +80,7 @@ export function describeChange(
     case 'lesson':
       return describeLesson(summary, localizer);
     case 'absence': {
-      const position = formatPosition(summary, localizer);
+      const position = formatLessonPosition(summary, localizer);
       return {
         event: t(`notifications.changes.absence.${summary.type}`),
         headline: summary.subject ?? position,
