@@ -15,7 +15,7 @@ const CONTROL_SELECTOR = [
 export async function findControlDefects(page: Page): Promise<string[]> {
   const controls = await page.locator(CONTROL_SELECTOR).evaluateAll((elements: HTMLElement[]) =>
     elements
-      .filter((element) => element.offsetWidth > 0 && !element.closest('[aria-hidden=true]'))
+      .filter((element) => element.offsetHeight > 0 && !element.closest('[aria-hidden=true]'))
       .map((element) => {
         // A press on the frame of a text field focuses its input.
         const { parentElement } = element;

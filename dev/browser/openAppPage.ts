@@ -1,5 +1,12 @@
 import { delay } from 'es-toolkit';
-import type { Browser, CDPSession, Page, Request, ViewportSize } from 'playwright-core';
+import type {
+  Browser,
+  BrowserContext,
+  CDPSession,
+  Page,
+  Request,
+  ViewportSize,
+} from 'playwright-core';
 
 import type { Language } from '../../src/domain/model';
 import type { FakeDevice } from '../../test/fakes/fakeDevice';
@@ -78,6 +85,22 @@ async function emulatePhone(page: Page, session: CDPSession, viewport: ViewportS
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
 }
 
+/**
+ * Gives the page this process's `Date`, which a scenario fakes. Playwright's clock cannot: it
+ * treats the distance from a faked past to the real present as elapsed time.
+ */
+async function shareClock(context: BrowserContext): Promise<void> {
+  const offsetMs = Math.round(Date.now() - (performance.timeOrigin + performance.now()));
+  await context.addInitScript(`{
+    const getRealTime = Date.now;
+    Date.now = () => getRealTime() + ${offsetMs};
+    Date = new Proxy(Date, {
+      construct: (target, values, newTarget) =>
+        Reflect.construct(target, values.length > 0 ? values : [Date.now()], newTarget),
+    });
+  }`);
+}
+
 /** Opens the dev entry in a new context, at this process's time. The caller closes the context. */
 export async function openAppPage(browser: Browser, options: AppPageOptions): Promise<AppPage> {
   const { appUrl, device, language, viewport, link, fontScale } = options;
@@ -93,7 +116,7 @@ export async function openAppPage(browser: Browser, options: AppPageOptions): Pr
     reducedMotion: 'reduce',
   });
   context.setDefaultTimeout(ACTION_TIMEOUT_MS);
-  await context.clock.install({ time: Date.now() });
+  await shareClock(context);
   // An unanswered socket keeps a development server from reloading the page.
   await context.routeWebSocket(/./, () => undefined);
   await seedLocalStorage(context, url.origin, device);
