@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -5,31 +6,44 @@ import type { TimeString } from '../../domain/model';
 import { useFormatters } from '../../translations/useFormatters';
 import { CELL_GAP, GUTTER_WIDTH } from './gridLayout';
 
+const DOT_SIZE = 8;
+
 interface CurrentTimeLineProps {
   time: TimeString;
-  /** From 0 at the top of the parent row to 1 at its bottom. */
-  fraction: number;
+  /** From 0 at the top of the row to 1 at its bottom; null when the line is in another row. */
+  fraction: number | null;
   dayIndex: number;
   columnWidth: number;
+  /** The row. */
+  children: ReactNode;
 }
 
-/** Faint outside today's column, where a full line would read as a struck-through lesson. */
-export function CurrentTimeLine({ time, fraction, dayIndex, columnWidth }: CurrentTimeLineProps) {
+/** Passes behind the cells, because a line over their text would read as a cancelled lesson. */
+export function CurrentTimeLine(props: CurrentTimeLineProps) {
+  const { time, fraction, dayIndex, columnWidth, children } = props;
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
-  const columnLeft = dayIndex * (columnWidth + CELL_GAP);
+  if (fraction === null) return children;
+
+  const top = `${fraction * 100}%` as const;
+  const columnLeft = GUTTER_WIDTH + CELL_GAP + dayIndex * (columnWidth + CELL_GAP);
+  const dotOffset = DOT_SIZE - CELL_GAP / 2;
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={t('timetable.currentTime', { time: formatTime(time) })}
-      className="pointer-events-none absolute right-0 -mt-1 h-2 justify-center"
-      style={{ top: `${fraction * 100}%`, left: GUTTER_WIDTH }}
-    >
-      <View className="h-px bg-accent opacity-30" />
-      <View className="absolute top-0 flex-row items-center" style={{ left: columnLeft - 1 }}>
+    <View>
+      <View
+        className="absolute -right-1 -mt-px h-0.5 bg-accent"
+        style={{ top, left: GUTTER_WIDTH }}
+      />
+      {children}
+      <View
+        accessible
+        role="img"
+        aria-label={t('timetable.currentTime', { time: formatTime(time) })}
+        className="pointer-events-none absolute -mt-1 flex-row justify-between"
+        style={{ top, left: columnLeft - dotOffset, width: columnWidth + 2 * dotOffset }}
+      >
         <View className="h-2 w-2 rounded-full bg-accent" />
-        <View className="h-0.5 bg-accent opacity-60" style={{ width: columnWidth - 2 }} />
+        <View className="h-2 w-2 rounded-full bg-accent" />
       </View>
     </View>
   );

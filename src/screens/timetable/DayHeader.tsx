@@ -15,9 +15,6 @@ import { EVENT_TYPE_TINTS } from '../../theme/tints';
 import { useTheme } from '../../theme/useTheme';
 import { useFormatters } from '../../translations/useFormatters';
 
-/** Extends the 28-point chip to a 44-point target. */
-const CHIP_HIT_SLOP = { top: 12, bottom: 4 };
-
 interface DayHeaderProps {
   date: DateString;
   isToday: boolean;
@@ -33,17 +30,16 @@ function EventChip({ event }: { event: AgendaEvent }) {
     <Pressable
       role="button"
       aria-label={`${t(`common.eventTypes.${event.type}`)}: ${event.topic}`}
-      hitSlop={CHIP_HIT_SLOP}
       onPress={() => navigation.navigate('EventDetail', { eventId: event.id })}
-      className="min-h-7 flex-row items-center gap-0.5 rounded-tag px-1 active:opacity-60"
+      className="min-h-11 justify-center gap-0.5 rounded-[10px] px-1 active:opacity-60"
       style={{ backgroundColor: tints[tint].background }}
     >
-      <Icon name={EVENT_TYPE_ICONS[event.type]} tint={tint} size={13} />
+      <Icon name={EVENT_TYPE_ICONS[event.type]} tint={tint} size={15} />
       <Text
         variant="caption"
         tint={tint}
         numberOfLines={1}
-        className={clsx('flex-1 font-semibold', event.isDone && 'line-through')}
+        className={clsx('font-semibold', event.isDone && 'line-through')}
       >
         {event.topic}
       </Text>

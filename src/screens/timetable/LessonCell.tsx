@@ -52,7 +52,7 @@ export const LessonCell = memo(function LessonCell({
 }: LessonCellProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { tints } = useTheme();
+  const { colors, tints } = useTheme();
   const { fontScale } = useWindowDimensions();
   const { formatShortDate, formatTime } = useFormatters();
   const { formatAccessibleLabel } = useLessonFormatters();
@@ -92,7 +92,7 @@ export const LessonCell = memo(function LessonCell({
       style={{
         width,
         paddingHorizontal: isFullCell ? padding : 0,
-        backgroundColor: isHeld ? tints[tint].background : undefined,
+        backgroundColor: isHeld ? tints[tint].background : colors.surface,
       }}
     >
       {/* Borders are overlays, so that they take no width from the text. */}

@@ -77,17 +77,15 @@ export function WeekGridView({ grid, columnWidth }: { grid: WeekGrid; columnWidt
             ),
         )}
         {grid.rows.map((row, rowIndex) => (
-          <View key={row.key}>
+          <CurrentTimeLine
+            key={row.key}
+            time={bellTime}
+            fraction={linePosition?.rowIndex === rowIndex ? linePosition.fraction : null}
+            dayIndex={todayIndex}
+            columnWidth={columnWidth}
+          >
             <GridRow row={row} columnWidth={columnWidth} currentTime={currentTime} />
-            {linePosition?.rowIndex === rowIndex && (
-              <CurrentTimeLine
-                time={bellTime}
-                fraction={linePosition.fraction}
-                dayIndex={todayIndex}
-                columnWidth={columnWidth}
-              />
-            )}
-          </View>
+          </CurrentTimeLine>
         ))}
       </View>
     </Card>
