@@ -12,6 +12,7 @@ export interface SubjectAppearance {
 
 const MAX_SHORT_NAME_LENGTH = 9;
 const ABBREVIATION_LENGTH = 6;
+const MAX_ACRONYM_LENGTH = 3;
 
 /** The first match applies. A subject without a tint gets one from its short name. */
 const COMMON_SUBJECTS: [pattern: RegExp, shortName: string, icon: IconName, tint?: TintName][] = [
@@ -66,3 +67,9 @@ export const getSubjectAppearance = memoize((subject: string): SubjectAppearance
   const [, shortName, icon, tint = getNameTint(shortName)] = commonSubject;
   return { tint, icon, shortName };
 });
+
+/** `WF` for a long name that schools know by its acronym; any other name stays whole. */
+export function getCompactSubjectName(subject: string): string {
+  const { shortName } = getSubjectAppearance(subject);
+  return shortName.length <= MAX_ACRONYM_LENGTH ? shortName : subject;
+}

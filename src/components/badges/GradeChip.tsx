@@ -12,6 +12,8 @@ const SIZES = {
   large: { classes: 'min-h-16 min-w-16 rounded-card px-3', variant: 'title' },
 } as const;
 
+const WIDE_CHIP_WIDTH = 76;
+
 interface GradeChipProps {
   value: string;
   numeric: number | null;
@@ -20,6 +22,8 @@ interface GradeChipProps {
   isNew?: boolean;
   /** For a grade that a retake replaced. */
   isStruckThrough?: boolean;
+  /** Wide enough for `19.5/20`, so that a column of point scores aligns. */
+  isWide?: boolean;
 }
 
 export function GradeChip({
@@ -28,13 +32,18 @@ export function GradeChip({
   size = 'medium',
   isNew = false,
   isStruckThrough = false,
+  isWide = false,
 }: GradeChipProps) {
   const tint = getGradeTint(numeric);
   const { foreground, background } = useTheme().tints[tint];
   return (
     <View
       className={clsx('max-w-36 items-center justify-center border-[1.5px]', SIZES[size].classes)}
-      style={{ backgroundColor: background, borderColor: isNew ? foreground : background }}
+      style={{
+        backgroundColor: background,
+        borderColor: isNew ? foreground : background,
+        ...(isWide && { minWidth: WIDE_CHIP_WIDTH }),
+      }}
     >
       <Text
         variant={SIZES[size].variant}

@@ -89,7 +89,7 @@ export const AverageChart = memo(function AverageChart({ history, variant }: Ave
           )}
         </View>
         {isDetailed && (
-          <View className="flex-row justify-between">
+          <View className="mt-1 flex-row justify-between">
             <AxisLabel text={formatShortDate(first.date)} />
             <AxisLabel text={formatShortDate(last.date)} />
           </View>

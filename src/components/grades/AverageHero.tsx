@@ -34,7 +34,7 @@ export function AverageHero({
 
   return (
     <HeroCard>
-      <View className="flex-row items-center gap-6">
+      <View className="mb-0.5 flex-row items-center gap-6">
         <HeroAverage label={label} average={average} />
         {chartVariant === 'sparkline' && <View className="min-w-16 flex-1">{chart}</View>}
       </View>

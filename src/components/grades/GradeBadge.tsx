@@ -14,7 +14,14 @@ const SCALE_ICONS = {
 /** A chip, or an icon for a value that the caller has to write out because `isChipValue` is false. */
 export function GradeBadge({ grade, size }: { grade: Grade; size?: TileSize }) {
   if (isChipValue(grade)) {
-    return <GradeChip value={formatGradeValue(grade)} numeric={grade.numeric} size={size} />;
+    return (
+      <GradeChip
+        value={formatGradeValue(grade)}
+        numeric={grade.numeric}
+        size={size}
+        isWide={grade.scale === 'points'}
+      />
+    );
   }
   const tint = grade.scale === 'mark' ? getGradeTint(grade.numeric) : 'indigo';
   return <IconTile icon={SCALE_ICONS[grade.scale]} tint={tint} size={size} />;

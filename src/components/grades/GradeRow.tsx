@@ -68,7 +68,7 @@ export const GradeRow = memo(function GradeRow({
       aria-label={compact(labels).join(', ')}
       title={title}
       leading={<GradeBadge grade={grade} />}
-      trailing={isNew && <Tag label={t('common.new')} tint="red" />}
+      titleTrailing={isNew && <Tag label={t('common.new')} tint="red" />}
       onPress={() => navigation.navigate('GradeDetail', { gradeId: grade.id })}
     >
       {!isChipValue(grade) && (

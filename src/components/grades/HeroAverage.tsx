@@ -41,7 +41,10 @@ export function HeroAverage({
         variant={variant}
         numberOfLines={1}
         adjustsFontSizeToFit
-        className={isMuted || average === null ? 'text-hero-muted' : 'text-on-hero'}
+        className={clsx(
+          isMuted || average === null ? 'text-hero-muted' : 'text-on-hero',
+          average === null && 'font-regular',
+        )}
       >
         {value}
       </Text>

@@ -15,11 +15,11 @@ export function SectionHeader({ title, action, isInList = false }: SectionHeader
   return (
     <View
       className={clsx(
-        'min-h-11 flex-row items-center gap-3 pl-1',
+        'min-h-11 flex-row flex-wrap content-center items-center justify-between gap-x-3 pl-1',
         isInList ? 'mb-0.5 mt-2' : '-mb-2.5 -mt-1',
       )}
     >
-      <Text variant="section" role="heading" className="flex-1">
+      <Text variant="section" role="heading" className="max-w-full">
         {title}
       </Text>
       {action && <Button variant="text" {...action} />}

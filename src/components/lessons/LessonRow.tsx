@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import type { Lesson } from '../../domain/model';
 import { isLessonHeld } from '../../domain/timetable/schoolDay';
+import { getCompactSubjectName } from '../../theme/subjects';
 import { EVENT_TYPE_TINTS, LESSON_STATE_TINTS, type TintName } from '../../theme/tints';
 import { useIsLargeText } from '../../theme/useIsLargeText';
 import { useFormatters } from '../../translations/useFormatters';
@@ -55,7 +56,7 @@ export const LessonRow = memo(function LessonRow({ lesson, isInProgress = false 
   if (isInProgress) tagProps.unshift({ label: t('timetable.now'), tint: 'green' });
   if (marks.isNew) tagProps.push({ label: t('common.new'), tint: 'red' });
   const tags = tagProps.map((props) => <Tag key={props.label} {...props} />);
-  const hasTrailingTag = tags.length === 1 && !isNarrowScreen && !lesson.movedTo;
+  const hasTrailingTag = tags.length === 1 && !isNarrowScreen && !isLargeText;
 
   const details = [
     isLargeText && formatTimeRange(lesson),
@@ -64,7 +65,7 @@ export const LessonRow = memo(function LessonRow({ lesson, isInProgress = false 
 
   return (
     <ListRow
-      title={lesson.subject}
+      title={getCompactSubjectName(lesson.subject)}
       detail={details.filter(Boolean).join('\n')}
       aria-label={formatAccessibleLabel(lesson, marks)}
       isStruckThrough={!isLessonHeld(lesson)}
@@ -76,7 +77,7 @@ export const LessonRow = memo(function LessonRow({ lesson, isInProgress = false 
           </>
         )
       }
-      trailing={hasTrailingTag && tags}
+      titleTrailing={hasTrailingTag && tags}
       onPress={() =>
         navigation.dispatch(StackActions.push('LessonDetail', { lessonId: lesson.id }))
       }

@@ -12,6 +12,8 @@ export interface ListRowProps extends AccessibilityProps {
   leading?: ReactNode;
   /** Moves below the title at large font sizes. */
   trailing?: ReactNode;
+  /** Ends the title's line, or wraps below it, which leaves the full width to the detail. */
+  titleTrailing?: ReactNode;
   /** A fixed-size mark at the end of the row, such as a switch. */
   indicator?: ReactNode;
   hasChevron?: boolean;
@@ -20,6 +22,7 @@ export interface ListRowProps extends AccessibilityProps {
   trailingControl?: ReactNode;
   titleClassName?: string;
   titleLineCount?: number;
+  detailLineCount?: number;
   isStruckThrough?: boolean;
   isDisabled?: boolean;
   onPress?: () => void;
@@ -32,12 +35,14 @@ export function ListRow({
   detail,
   leading,
   trailing,
+  titleTrailing,
   indicator,
   hasChevron = false,
   leadingControl,
   trailingControl,
   titleClassName,
   titleLineCount,
+  detailLineCount,
   isStruckThrough = false,
   isDisabled = false,
   onPress,
@@ -54,21 +59,37 @@ export function ListRow({
   const dimIfDisabled = (node: ReactNode) =>
     isDisabled && node ? <View className="opacity-40">{node}</View> : node;
 
+  const titleText = (
+    <Text
+      variant="rowTitle"
+      numberOfLines={titleLineCount}
+      className={clsx(
+        'max-w-full',
+        isStruckThrough && 'text-muted line-through',
+        isDisabled ? 'text-muted' : titleClassName,
+      )}
+    >
+      {title}
+    </Text>
+  );
+
   const content = (
     <>
       {dimIfDisabled(leading)}
       <View className="flex-1">
-        <Text
-          variant="rowTitle"
-          numberOfLines={titleLineCount}
-          className={clsx(
-            isStruckThrough && 'text-muted line-through',
-            isDisabled ? 'text-muted' : titleClassName,
-          )}
-        >
-          {title}
-        </Text>
-        {detail ? <Text variant="detail">{detail}</Text> : null}
+        {titleTrailing ? (
+          <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+            {titleText}
+            {titleTrailing}
+          </View>
+        ) : (
+          titleText
+        )}
+        {detail ? (
+          <Text variant="detail" numberOfLines={detailLineCount}>
+            {detail}
+          </Text>
+        ) : null}
         {children}
         {trailing && isLargeText ? <View className="mt-1 items-start">{trailing}</View> : null}
       </View>

@@ -28,7 +28,8 @@ export function OptionRow({ option, isSelected, onPress }: OptionRowProps) {
       title={option.label}
       detail={option.detail}
       leading={option.leading}
-      trailing={option.trailing}
+      detailLineCount={2}
+      titleTrailing={option.trailing}
       indicator={isSelected && <Icon name="check" color="accent" />}
       onPress={onPress}
     />

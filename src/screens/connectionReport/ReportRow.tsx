@@ -27,7 +27,7 @@ export function ReportRow({ entry }: { entry: ReportEntry }) {
     <ListRow
       title={t(`accounts.report.resources.${entry.resource}`)}
       detail={formatTimestamp(entry.attemptedAt, today)}
-      trailing={
+      titleTrailing={
         <Tag
           label={t(`accounts.report.outcomes.${entry.outcome}`)}
           {...OUTCOME_APPEARANCES[entry.outcome]}

@@ -12,7 +12,7 @@ export function GradeFacts({ grade }: { grade: Grade }) {
   return (
     <RowGroup>
       {comment && comment !== grade.value ? (
-        <DetailRow icon="chat-bubble-outline" label={t('grades.detail.comment')} value={comment} />
+        <DetailRow icon="chat-bubble" label={t('grades.detail.comment')} value={comment} />
       ) : null}
       {points?.maximum ? (
         <DetailRow
@@ -34,7 +34,7 @@ export function GradeFacts({ grade }: { grade: Grade }) {
         value={`${formatFullDate(date)} · ${t('common.term', { term })}`}
       />
       {teacher ? (
-        <DetailRow icon="person-outline" label={t('grades.detail.teacher')} value={teacher} />
+        <DetailRow icon="person" label={t('grades.detail.teacher')} value={teacher} />
       ) : null}
     </RowGroup>
   );

@@ -7,9 +7,11 @@ import { shallowEqual } from 'react-redux';
 import { SubjectTile, Tag, Text } from '../../components';
 import { useProfileId } from '../../components/app/ProfileScope';
 import { formatGradeValue } from '../../components/grades/gradeLabels';
+import { useIsNarrowScreen } from '../../components/lessons/useIsNarrowScreen';
 import type { SubjectSummary } from '../../domain/grades/gradeSummary';
 import { selectUnseenRecordIds } from '../../store/changes/changeSelectors';
 import { useAppSelector } from '../../store/hooks';
+import { useIsLargeText } from '../../theme/useIsLargeText';
 import { useFormatters } from '../../translations/useFormatters';
 import { listSummaryCaptions } from './subjectCaptions';
 import { SubjectChips } from './SubjectChips';
@@ -29,6 +31,8 @@ export const SubjectRow = memo(function SubjectRow({
   const { t } = useTranslation();
   const { formatAverage, formatPercent } = useFormatters();
   const profileId = useProfileId();
+  const isLargeText = useIsLargeText();
+  const isStacked = useIsNarrowScreen() || isLargeText;
   const { subject, grades, rows, descriptiveGrades, average, points } = summary;
   const unseenGradeIds = useAppSelector((state) => {
     const unseenIds = selectUnseenRecordIds(state, profileId, 'grade');
@@ -42,6 +46,11 @@ export const SubjectRow = memo(function SubjectRow({
     points && t('grades.captions.points', { percentage: formatPercent(points.percentage) }),
     ...listSummaryCaptions(summary, t),
   ]);
+  const captionTexts = captions.map((caption) => (
+    <Text key={caption} variant="detail">
+      {caption}
+    </Text>
+  ));
   const values = rows.flatMap((row) => [...row.earlierAttempts, row.grade].map(formatGradeValue));
   const labels = compact([
     subject,
@@ -60,24 +69,17 @@ export const SubjectRow = memo(function SubjectRow({
       aria-label={labels.join(', ')}
       aria-expanded={isExpanded}
       onPress={() => onPress(subject)}
-      className="flex-row gap-3 px-4 py-3 active:opacity-60"
+      className="gap-2 px-4 py-3 active:opacity-60"
     >
-      <View className="pt-2">
+      <View className="flex-row items-center gap-3">
         <SubjectTile subject={subject} />
-      </View>
-      <View className="flex-1 justify-center gap-1">
-        <View className="flex-row items-start gap-2">
-          <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
-            <Text variant="rowTitle" className="shrink">
-              {subject}
-            </Text>
-            {newLabel && <Tag label={t('common.new')} tint="red" />}
-            {captions.length > 0 && (
-              <Text variant="detail" className="shrink">
-                {captions.join(' · ')}
-              </Text>
-            )}
-          </View>
+        <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
+          <Text variant="rowTitle" className="shrink">
+            {subject}
+          </Text>
+          {newLabel && <Tag label={t('common.new')} tint="red" />}
+        </View>
+        <View className="items-end">
           <Text
             variant="section"
             isTabular
@@ -85,18 +87,20 @@ export const SubjectRow = memo(function SubjectRow({
           >
             {formatAverage(average)}
           </Text>
+          {!isStacked && captionTexts}
         </View>
-        {latestDescription ? (
-          <Text variant="detail" numberOfLines={2}>
-            {latestDescription}
-          </Text>
-        ) : null}
-        {rows.length > 0 && (
-          <View className="flex-row flex-wrap items-center gap-1">
-            <SubjectChips rows={rows} unseenGradeIds={unseenGradeIds} />
-          </View>
-        )}
       </View>
+      {isStacked && captions.length > 0 && <View>{captionTexts}</View>}
+      {latestDescription ? (
+        <Text variant="detail" numberOfLines={2}>
+          {latestDescription}
+        </Text>
+      ) : null}
+      {rows.length > 0 && (
+        <View className="flex-row flex-wrap items-center gap-1">
+          <SubjectChips rows={rows} unseenGradeIds={unseenGradeIds} />
+        </View>
+      )}
     </Pressable>
   );
 });
