@@ -31,6 +31,7 @@ export function DeleteSharedDataRow() {
         icon="delete"
         tint="red"
         title={t('agenda.settings.deleteData')}
+        titleClassName="text-accent"
         hasChevron={false}
         isDisabled={!device.cloud}
         onPress={() => setIsConfirming(true)}

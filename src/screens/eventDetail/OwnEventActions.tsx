@@ -35,6 +35,7 @@ export function OwnEventActions({ event, actions }: OwnEventActionsProps) {
           icon="delete"
           tint="red"
           title={t('agenda.deletion.action')}
+          titleClassName="text-accent"
           hasChevron={false}
           onPress={() => setIsConfirming(true)}
         />

@@ -68,7 +68,7 @@ export function RemoveProfileRow() {
             />
           </RowGroup>
         )}
-        <Button icon="delete" label={t('common.actions.remove')} onPress={removeProfile} />
+        <Button variant="destructive" label={t('common.actions.remove')} onPress={removeProfile} />
         <Button
           variant="secondary"
           label={t('common.actions.cancel')}
