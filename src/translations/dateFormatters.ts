@@ -37,8 +37,11 @@ export function createDateFormatters(language: Language) {
   /** `8 Jan` */
   const formatShortDate = (date: DateString) => formatPattern(date, 'd MMM');
 
-  /** `Thu, 14 January` */
-  const formatMediumDate = (date: DateString) => upperFirst(formatPattern(date, 'EEE, d MMMM'));
+  /** `8 January` */
+  const formatDayAndMonth = (date: DateString) => formatPattern(date, 'd MMMM');
+
+  /** `Thu, 14 January`; in Polish it starts in lower case, to fit inside a sentence. */
+  const formatMediumDate = (date: DateString) => formatPattern(date, 'EEE, d MMMM');
 
   /** `Friday, 15 January` */
   const formatLongDate = (date: DateString) => upperFirst(formatPattern(date, 'EEEE, d MMMM'));
@@ -70,7 +73,7 @@ export function createDateFormatters(language: Language) {
   function formatWeekRange(startDate: DateString, endDate: DateString): string {
     const isSameMonth = startDate.slice(0, 7) === endDate.slice(0, 7);
     return isSameMonth
-      ? `${formatPattern(startDate, 'd')}–${formatPattern(endDate, 'd MMMM')}`
+      ? `${formatPattern(startDate, 'd')}–${formatDayAndMonth(endDate)}`
       : `${formatShortDate(startDate)} – ${formatShortDate(endDate)}`;
   }
 
@@ -90,6 +93,7 @@ export function createDateFormatters(language: Language) {
   return {
     formatTime,
     formatShortDate,
+    formatDayAndMonth,
     formatMediumDate,
     formatLongDate,
     formatFullDate,

@@ -1,3 +1,4 @@
+import { upperFirst } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -33,7 +34,7 @@ export function DateField({ form, className }: { form: EventForm; className?: st
     <>
       <PickerField
         label={t('agenda.editor.date')}
-        value={formatMediumDate(date)}
+        value={upperFirst(formatMediumDate(date))}
         onPress={() => setIsPicking(true)}
         className={className}
       />

@@ -26,7 +26,7 @@ function getReason({ date, lessons, freeDay }: SchoolDay): keyof typeof REASON_I
 /** The hero card when no bell is left on `day`, which is today. */
 export function DayOffCard({ day }: { day: SchoolDay }) {
   const { t } = useTranslation();
-  const { formatLongDate, formatRelativeDay, formatShortDate, formatTime } = useFormatters();
+  const { formatLongDate, formatRelativeDay, formatDayAndMonth, formatTime } = useFormatters();
   const profileId = useProfileId();
   const nextDay = useAppSelector((state) => selectNextSchoolDay(state, profileId, day.date));
   const nextBounds = nextDay && getDayBounds(nextDay);
@@ -48,7 +48,7 @@ export function DayOffCard({ day }: { day: SchoolDay }) {
       </View>
       {freeDay && freeDay.endDate > date && (
         <Text variant="label" className="text-on-hero">
-          {t('home.countdown.freeUntil', { date: formatShortDate(freeDay.endDate) })}
+          {t('home.countdown.freeUntil', { date: formatDayAndMonth(freeDay.endDate) })}
         </Text>
       )}
       {nextDay && nextBounds && (

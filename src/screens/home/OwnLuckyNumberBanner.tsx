@@ -7,7 +7,7 @@ import { useLuckyNumber } from './useLuckyNumber';
 
 export function OwnLuckyNumberBanner() {
   const { t } = useTranslation();
-  const { formatShortDate } = useFormatters();
+  const { formatDayAndMonth } = useFormatters();
   const { role } = useProfile();
   const luckyNumber = useLuckyNumber();
   if (!luckyNumber?.isOwnNumber) return null;
@@ -16,7 +16,7 @@ export function OwnLuckyNumberBanner() {
   const day =
     timing === 'today' || timing === 'tomorrow'
       ? t(`common.days.${timing}`)
-      : t('home.luckyNumber.onDate', { date: formatShortDate(date) });
+      : t('home.luckyNumber.onDate', { date: formatDayAndMonth(date) });
   const message = t(`home.luckyNumber.own.${role}`, { day });
   return <Banner variant="success" icon="celebration" message={message} />;
 }

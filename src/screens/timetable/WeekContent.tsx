@@ -26,7 +26,7 @@ interface WeekContentProps {
 
 export const WeekContent = memo(function WeekContent({ date, onRetry }: WeekContentProps) {
   const { t } = useTranslation();
-  const { formatShortDate } = useFormatters();
+  const { formatDayAndMonth } = useFormatters();
   const { width, fontScale } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const profileId = useProfileId();
@@ -42,7 +42,7 @@ export const WeekContent = memo(function WeekContent({ date, onRetry }: WeekCont
           <EmptyState
             icon="celebration"
             title={freeDay.name ?? t('timetable.emptyWeekTitle')}
-            message={t('timetable.freeWeekMessage', { date: formatShortDate(freeDay.endDate) })}
+            message={t('timetable.freeWeekMessage', { date: formatDayAndMonth(freeDay.endDate) })}
           />
         ) : (
           <ResourcePlaceholder

@@ -65,7 +65,7 @@ export const agenda = {
     daysAgo_other: '{{count}} days ago',
     done: 'Done',
     description: 'Description',
-    time: 'Time',
+    time: 'When',
     teacher: 'Teacher',
     assigned: 'Assigned',
     author: 'Shared by',
@@ -102,6 +102,10 @@ export const agenda = {
       topicTooLong: 'The topic can have at most 200 characters.',
       notesTooLong: 'Notes can have at most 2,000 characters.',
       dateInvalid: 'Choose a valid date.',
+      shareDateTooLate:
+        'An event over a year ahead can’t be shared. Change the date or turn sharing off.',
+      shareDateTooEarly:
+        'An event from 90 or more days ago can’t be shared. Change the date or turn sharing off.',
     },
   },
   discard: {

@@ -18,7 +18,7 @@ export const accounts: PolishTranslation<typeof english> = {
     introduction: 'Lekcje, oceny i wiadomości całej rodziny, także bez internetu.',
     chooseSystem: 'Wybierz e-dziennik',
     privacy: 'Hasło jest zaszyfrowane w tym telefonie i trafia tylko do Twojego e-dziennika.',
-    unofficial: 'Kajet jest nieoficjalną aplikacją i nie jest związany z dostawcami e-dzienników.',
+    unofficial: 'Kajet to nieoficjalna aplikacja, niezwiązana z\u00A0dostawcami e-dzienników.',
     experimental: 'Eksperymentalne',
   },
   login: {

@@ -74,7 +74,7 @@ export const agenda: PolishTranslation<typeof english> = {
     daysAgo_other: '{{count}} dnia temu',
     done: 'Zrobione',
     description: 'Opis',
-    time: 'Godzina',
+    time: 'Kiedy',
     teacher: 'Nauczyciel',
     assigned: 'Dodano',
     author: 'Udostępnia',
@@ -98,8 +98,8 @@ export const agenda: PolishTranslation<typeof english> = {
     lesson: 'Lekcja',
     subject: 'Przedmiot',
     notes: 'Notatki',
-    nextLesson: 'Następna lekcja: {{date}}, lekcja {{slot}}',
-    nextExtraClass: 'Następna lekcja: {{date}}',
+    nextLesson: 'Następne zajęcia: {{date}}, lekcja\u00A0{{slot}}',
+    nextExtraClass: 'Następne zajęcia: {{date}}',
     useNextLesson: 'Ustaw',
     share: 'Udostępnij klasie',
     shareAudience: 'Klasa {{className}} zobaczy podpis: {{name}}',
@@ -111,6 +111,10 @@ export const agenda: PolishTranslation<typeof english> = {
       topicTooLong: 'Temat może mieć najwyżej 200 znaków.',
       notesTooLong: 'Notatki mogą mieć najwyżej 2000 znaków.',
       dateInvalid: 'Wybierz poprawną datę.',
+      shareDateTooLate:
+        'Wydarzenie można udostępnić najwyżej rok naprzód. Zmień datę lub wyłącz udostępnianie.',
+      shareDateTooEarly:
+        'Nie można udostępnić wydarzenia sprzed 90 lub więcej dni. Zmień datę lub wyłącz udostępnianie.',
     },
   },
   discard: {
