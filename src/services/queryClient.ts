@@ -7,7 +7,13 @@ const REQUEST_OPTIONS = { retry: false, networkMode: 'always' } as const;
 export function createQueryClient(): QueryClient {
   return new QueryClient({
     defaultOptions: {
-      queries: { ...REQUEST_OPTIONS, gcTime: Infinity, refetchOnWindowFocus: false },
+      queries: {
+        ...REQUEST_OPTIONS,
+        // With 0, a result counts as fresh after the clock is set back, and replaces the request.
+        staleTime: -Infinity,
+        gcTime: Infinity,
+        refetchOnWindowFocus: false,
+      },
       // A finished mutation is dropped at once, because its variables can hold a password.
       mutations: { ...REQUEST_OPTIONS, gcTime: 0 },
     },

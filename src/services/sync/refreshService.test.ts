@@ -1,0 +1,65 @@
+import { advanceClock, installSchoolDayClock } from '../../../test/support/clock';
+import { changeSettings, createSyncedPhone } from '../../../test/support/syncedPhone';
+
+const MINUTE_MS = 60_000;
+
+installSchoolDayClock();
+
+let phone, refresh;
+
+beforeEach(async () => {
+  ({ phone } = await createSyncedPhone());
+  ({ refresh } = phone.services);
+});
+
+async function checkSendsRequestsAfter(minuteCount, runRefresh): Promise<boolean> {
+  advanceClock(minuteCount * MINUTE_MS);
+  phone.journals.network.requests.length = 0;
+  await runRefresh();
+  return phone.journals.network.requests.length > 0;
+}
+
+function dropConnections() {
+  phone.journals.network.faultRules.push({ urlPattern: /./, fault: { kind: 'droppedConnection' } });
+}
+
+describe('refreshDueProfiles', () => {
+  it.each([30, 120] as const)('syncs after %i minutes and not before', async (syncMinutes) => {
+    changeSettings(phone, { syncMinutes });
+
+    expect(await checkSendsRequestsAfter(syncMinutes - 1, refresh.refreshDueProfiles)).toBe(false);
+    expect(await checkSendsRequestsAfter(1, refresh.refreshDueProfiles)).toBe(true);
+  });
+
+  it('never syncs when the interval is manual', async () => {
+    changeSettings(phone, { syncMinutes: 'manual' });
+
+    expect(await checkSendsRequestsAfter(24 * 60, refresh.refreshDueProfiles)).toBe(false);
+  });
+
+  it('retries a failed sync after ten minutes and not before', async () => {
+    dropConnections();
+    await checkSendsRequestsAfter(60, refresh.refreshDueProfiles);
+
+    expect(await checkSendsRequestsAfter(9, refresh.refreshDueProfiles)).toBe(false);
+    expect(await checkSendsRequestsAfter(1, refresh.refreshDueProfiles)).toBe(true);
+  });
+
+  it('syncs after the clock was set back', async () => {
+    expect(await checkSendsRequestsAfter(-24 * 60, refresh.refreshDueProfiles)).toBe(true);
+  });
+});
+
+describe('refreshAfterReconnection', () => {
+  it('skips a profile that is not due', async () => {
+    expect(await checkSendsRequestsAfter(5, refresh.refreshAfterReconnection)).toBe(false);
+  });
+
+  it('repeats a failed sync at once', async () => {
+    dropConnections();
+    await phone.sync();
+    phone.journals.network.faultRules.length = 0;
+
+    expect(await checkSendsRequestsAfter(1, refresh.refreshAfterReconnection)).toBe(true);
+  });
+});
