@@ -61,6 +61,19 @@ const SIGN_IN_SCENARIOS: Scenario[] = [
   },
   {
     screen: 'login',
+    state: 'expiredAccount',
+    isMain: true,
+    logins: [LIBRUS_LOGINS.parent],
+    prepare: ({ journals }) => journals.librus.getStudent('zofia').endEnrolment(),
+    steps: (context) =>
+      submitRefusedLogin(
+        context,
+        context.t('sync.signInAgain'),
+        Object.values(LIBRUS_LOGINS.parent.values),
+      ),
+  },
+  {
+    screen: 'login',
     state: 'fieldErrors',
     isMain: true,
     logins: [],

@@ -50,6 +50,12 @@ export const scenarios: Scenario[] = [
     prepare: drawOwnLuckyNumber('2027-01-13'),
     steps: ({ page, t }) => page.getByRole('button', { name: t('home.luckyNumber.title') }).click(),
   },
+  {
+    ...home,
+    state: 'notSyncing',
+    prepare: ({ phone, profileIds }) =>
+      Promise.all(profileIds.map(phone.services.accounts.stopSyncing)),
+  },
   { ...home, state: 'noLuckyNumbers', logins: [LIBRUS_LOGINS.noLuckyNumbers] },
   { ...home, state: 'freeTier', logins: [VULCAN_LOGINS.freeParent] },
   { ...home, state: 'messagesOnly', logins: [LIBRUS_LOGINS.preschool] },

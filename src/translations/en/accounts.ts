@@ -62,12 +62,11 @@ export const accounts = {
     removed: 'This profile has been removed',
     formTutor: 'Form tutor',
     account: 'Account',
-    notSyncing: 'This profile isn’t syncing. Its data stays readable. Sign in again to resume.',
     stopSyncing: 'Stop syncing',
     stopSyncingDetail: 'After leaving the school',
     stopSyncingTitle: 'Stop syncing this profile?',
     stopSyncingMessage:
-      'Its grades and messages stay on this phone, and Kajet stops asking for a login. Sign in again to resume.',
+      'Its grades and messages stay on this phone, and Kajet stops asking for a login. You can resume at any time.',
     saveFailed: 'Couldn’t save to this phone. Free up some storage.',
   },
   registerNumber: {

@@ -67,13 +67,11 @@ export const accounts: PolishTranslation<typeof english> = {
     removed: 'Ten profil został usunięty',
     formTutor: 'Wychowawca',
     account: 'Konto',
-    notSyncing:
-      'Ten profil się nie synchronizuje, ale jego dane są nadal dostępne. Aby wznowić, zaloguj się ponownie.',
     stopSyncing: 'Wyłącz synchronizację',
     stopSyncingDetail: 'Po zakończeniu nauki w tej szkole',
     stopSyncingTitle: 'Wyłączyć synchronizację profilu?',
     stopSyncingMessage:
-      'Oceny i wiadomości zostaną w telefonie, a Kajet przestanie prosić o logowanie. Aby wznowić, zaloguj się ponownie.',
+      'Oceny i wiadomości zostaną w telefonie, a Kajet przestanie prosić o logowanie. Synchronizację można w\u00A0każdej chwili wznowić.',
     saveFailed: 'Nie udało się zapisać danych. Zwolnij miejsce w telefonie.',
   },
   registerNumber: {
