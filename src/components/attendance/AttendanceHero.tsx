@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -23,7 +24,12 @@ export function AttendanceHero({
       <View className="flex-row items-center gap-3">
         <View className="flex-1">
           <PeriodButton {...periodProps} />
-          <Text variant="hero">{formatPercent(percentage)}</Text>
+          <Text
+            variant="hero"
+            className={clsx(percentage === null && 'font-regular text-hero-muted')}
+          >
+            {formatPercent(percentage)}
+          </Text>
         </View>
         <AttendanceRing percentage={percentage} />
       </View>

@@ -59,7 +59,7 @@ export function Banner({ variant, message, icon, action, className }: BannerProp
           onPress={() => action.onPress()}
           className={clsx(
             'min-h-11 min-w-11 justify-center active:opacity-60',
-            isStacked && '-mt-3 ml-[30px]',
+            isStacked && '-mt-3 ml-[30px] py-3',
           )}
         >
           <Text variant="label" tint={tint} className="font-extrabold underline">

@@ -36,6 +36,7 @@ export function SearchField({ label, className, ...inputProps }: SearchFieldProp
         autoCorrect={false}
         {...inputProps}
         {...sharedProps}
+        maxFontSizeMultiplier={1.5}
         className="min-h-11 min-w-0 flex-1 p-0 font-medium text-[16px] text-text"
       />
       {inputProps.value !== '' && (

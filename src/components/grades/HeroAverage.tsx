@@ -34,7 +34,7 @@ export function HeroAverage({
       aria-live={isLive ? 'polite' : undefined}
       className={clsx('shrink', className)}
     >
-      <Text variant="detail" className="text-hero-muted">
+      <Text variant="detail" maxFontSizeMultiplier={1.5} className="text-hero-muted">
         {label}
       </Text>
       <Text

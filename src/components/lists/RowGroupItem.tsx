@@ -17,7 +17,12 @@ export function RowGroupItem({ isFirst, isLast, children }: RowGroupItemProps) {
       )}
     >
       {children}
-      {!isLast && <Divider />}
+      {/* FlashList ignores a one-point difference in height, so the divider adds none. */}
+      {!isLast && (
+        <View className="-mt-px">
+          <Divider />
+        </View>
+      )}
     </View>
   );
 }

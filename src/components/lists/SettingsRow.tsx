@@ -11,16 +11,15 @@ export interface SettingsRowProps extends ListRowProps {
 }
 
 export function SettingsRow({ icon, tint = 'gray', value, ...rowProps }: SettingsRowProps) {
+  const valueText = value && !rowProps.trailing && (
+    <Text variant="label" className="font-medium text-muted">
+      {value}
+    </Text>
+  );
   return (
     <ListRow
       leading={icon && <IconTile icon={icon} tint={tint} size="small" />}
-      trailing={
-        value ? (
-          <Text variant="label" className="text-right font-medium text-muted">
-            {value}
-          </Text>
-        ) : null
-      }
+      titleTrailing={valueText}
       hasChevron={rowProps.onPress !== undefined}
       {...rowProps}
     />

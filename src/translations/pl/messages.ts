@@ -41,8 +41,8 @@ export const messages: PolishTranslation<typeof english> = {
     previewOffline: 'To tylko podgląd. Połącz się z internetem, aby wczytać całą wiadomość.',
     previewFailed: 'To tylko podgląd. {{reason}}',
     stillUnread: 'Nie udało się oznaczyć wiadomości w e-dzienniku jako przeczytanej.',
-    missingTitle: 'Nie ma tej wiadomości',
-    missing: 'Została usunięta lub wycofana w e-dzienniku.',
+    missingTitle: 'Tej wiadomości już nie ma',
+    missing: 'Została usunięta lub wycofana.',
   },
   compose: {
     title: 'Nowa wiadomość',

@@ -129,7 +129,7 @@ export const notifications: PolishTranslation<typeof english> = {
     title: 'Co nowego',
     subtitle: 'Ostatnie 30 dni',
     emptyTitle: 'Nic nowego',
-    emptyMessage: 'Tutaj pojawią się nowe oceny, wiadomości i zmiany w planie.',
+    emptyMessage: 'Tu pojawią się nowe oceny, wiadomości i zmiany w planie.',
   },
   widget: {
     noProfile: { title: 'Brak profilu', message: 'Dotknij, aby dodać e-dziennik.' },

@@ -48,7 +48,7 @@ export const school: PolishTranslation<typeof english> = {
       missed: 'Liczone jako nieobecność',
       leftOut: 'Pominięte',
       formula:
-        'Frekwencja to obecności ÷ (obecności + nieobecności). Spóźnienie liczy się jako obecność, a nieobecność usprawiedliwiona jako nieobecność. Pozostałe wpisy, np. zwolnienia, liczymy tak, jak oznacza je e-dziennik, albo pomijamy.',
+        'Frekwencja to udział obecności we wszystkich liczonych lekcjach. Spóźnienie liczy się jako obecność, a nieobecność usprawiedliwiona jako nieobecność. Pozostałe wpisy, np. zwolnienia, liczymy tak, jak oznacza je e-dziennik, albo pomijamy.',
       limit:
         'Opuszczenie ponad połowy lekcji z przedmiotu, nawet z usprawiedliwieniem, grozi nieklasyfikowaniem. Decyduje o tym szkoła.',
     },

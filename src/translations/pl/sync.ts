@@ -50,8 +50,7 @@ export const sync: PolishTranslation<typeof english> = {
   },
   startup: {
     title: 'Nie udało się otworzyć danych',
-    message:
-      'Nic nie zostało zmienione ani usunięte. Spróbuj ponownie lub uruchom telefon od nowa.',
+    message: 'Nic nie zostało zmienione ani usunięte. Spróbuj ponownie lub zrestartuj telefon.',
   },
   crash: {
     title: 'Coś poszło nie tak',
