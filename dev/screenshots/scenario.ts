@@ -41,7 +41,7 @@ export interface Scenario {
   link?: string | ((context: PreparationContext) => string);
   /** A taller viewport shows the whole of a screen that scrolls. */
   height?: number;
-  /** Any other page error or console error fails the scenario. */
+  /** Any other page error, console error or defect of a control fails the scenario. */
   expectedError?: RegExp;
   prepare?: (context: PreparationContext) => unknown;
   steps?: (context: StepContext) => Promise<unknown>;

@@ -1,5 +1,4 @@
 import { LIBRUS_LOGINS } from '../../journals/librus/testLogins';
-import { disconnectPhone } from '../preparations';
 import type { Scenario, StepContext } from '../scenario';
 
 const INJECTED_FAILURE = /Injected failure/;
@@ -34,12 +33,5 @@ export const scenarios: Scenario[] = [
         'Intl.PluralRules.prototype.select',
         context.t('sync.crash.title'),
       ),
-  },
-  {
-    screen: 'startup',
-    state: 'offlineLink',
-    logins: [LIBRUS_LOGINS.parent],
-    link: 'kajet://timetable',
-    prepare: disconnectPhone,
   },
 ];

@@ -7,6 +7,8 @@ const timetable = {
   screen: 'timetable',
   logins: [LIBRUS_LOGINS.student],
   link: 'kajet://timetable',
+  // Parallel lessons share the width of one cell, and the detail screen of each links to the other.
+  expectedError: /^Control "(Etyka|Religia),.* is smaller/,
 };
 const lessonDetail = { ...timetable, screen: 'lessonDetail' };
 
@@ -26,6 +28,7 @@ function failTimetableRequests(status: number) {
 
 export const scenarios: Scenario[] = [
   { ...timetable, state: 'week', isMain: true },
+  { ...timetable, state: 'offlineWeek', prepare: disconnectPhone },
   { ...timetable, state: 'vulcan', logins: [VULCAN_LOGINS.student] },
   {
     ...timetable,
