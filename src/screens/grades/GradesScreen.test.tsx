@@ -48,7 +48,7 @@ describe('Grades', () => {
       { value: 'wzorowe', scale: 'behaviour', kind: 'semester' },
     ]);
     expect(screen.getByRole('tab', { name: 'Year' })).toBeSelected();
-    expectSubjectTexts('Biologia', ['Proposed 5 · Final celujący']);
+    expectSubjectTexts('Biologia', ['Proposed 5', 'Final celujący']);
 
     await press('Term 1', 'tab');
     expect(screen.getByLabelText('Overall average: 4.50')).toBeOnTheScreen();
