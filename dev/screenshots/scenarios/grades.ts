@@ -124,7 +124,7 @@ export const scenarios: Scenario[] = [
     async steps(context) {
       await openSimulator(context, 'Matematyka');
       await fillTextbox(context, 2, '5');
-      await fillTextbox(context, 4, '5.25');
+      await fillTextbox(context, 4, context.language === 'pl' ? '5,25' : '5.25');
     },
   },
   {

@@ -28,7 +28,8 @@ function AccountSection({ account }: { account: Account }) {
               title={profile.studentName}
               detail={describeStudent(profile, profiles, t)}
               leading={<Avatar name={profile.studentName} variant="solid" />}
-              trailing={<ProfileStatusTag profile={profile} />}
+              detailLineCount={2}
+              titleTrailing={<ProfileStatusTag profile={profile} />}
               hasChevron
               onPress={() => navigation.navigate('ProfileDetail', { profileId: profile.id })}
             />
