@@ -13,6 +13,8 @@ export interface ClassSnapshot {
   ownUid: string;
 }
 
+type GetLiveSnapshot = (classKey: string) => ClassSnapshot | undefined;
+
 export function createClassSnapshots({ store, persistence }: ServiceContext, cloud: CloudBackend) {
   const pendingFetches = new Map<string, Promise<ClassSnapshot>>();
 
@@ -33,16 +35,27 @@ export function createClassSnapshots({ store, persistence }: ServiceContext, clo
     if (store.getState().journal !== previousJournal) await persistence.saveAll();
   }
 
-  async function requestSnapshot(classKey: string): Promise<ClassSnapshot> {
+  async function requestSnapshot(
+    classKey: string,
+    getLiveSnapshot: GetLiveSnapshot,
+  ): Promise<ClassSnapshot> {
     const ownUid = await trackSignIn(store, cloud.signIn());
-    return { classKey, events: await cloud.fetchClassEvents(classKey), ownUid };
+    const previousLiveSnapshot = getLiveSnapshot(classKey);
+    const events = await cloud.fetchClassEvents(classKey);
+    const liveSnapshot = getLiveSnapshot(classKey);
+    // A snapshot that the listener delivered during the request can be newer than the response.
+    if (liveSnapshot && liveSnapshot !== previousLiveSnapshot) return liveSnapshot;
+    return { classKey, events, ownUid };
   }
 
   /** A call during a fetch of the same class joins that fetch. */
-  function fetchSnapshot(classKey: string): Promise<ClassSnapshot> {
+  function fetchSnapshot(
+    classKey: string,
+    getLiveSnapshot: GetLiveSnapshot,
+  ): Promise<ClassSnapshot> {
     const pendingFetch =
       pendingFetches.get(classKey) ??
-      requestSnapshot(classKey).finally(() => pendingFetches.delete(classKey));
+      requestSnapshot(classKey, getLiveSnapshot).finally(() => pendingFetches.delete(classKey));
     pendingFetches.set(classKey, pendingFetch);
     return pendingFetch;
   }

@@ -60,9 +60,8 @@ function createCloudSharing(
     await sendQueue();
     const classKey = selectSharingClassKey(store.getState(), profileId);
     if (classKey === null) return;
-    const snapshot = listener.getLiveSnapshot(classKey) ?? (await fetchSnapshot(classKey));
-    // The listener may have delivered a newer snapshot during the fetch.
-    await storeSnapshot(listener.getLiveSnapshot(classKey) ?? snapshot);
+    // Also for the listener's class: it reports no error while its connection is suspended.
+    await storeSnapshot(await fetchSnapshot(classKey, listener.getLiveSnapshot));
   }
 
   /** The caller delivers the notifications, unless the work outlasts its wait. */
