@@ -21,7 +21,7 @@ import {
   selectReceivedEvents,
   selectVisibilityPredicate,
 } from '../../store/agenda/sharingSelectors';
-import { changesSeen } from '../../store/changes/changesSlice';
+import { eventChangesRemoved } from '../../store/changes/changesSlice';
 import type { ServiceContext } from '../serviceContext';
 import type { SharingService } from '../sharing/sharingService';
 import { assertWithinEventLimit } from './eventLimit';
@@ -80,10 +80,10 @@ export function createEventService(
   function changeVisibility(profileId: string, action: UnknownAction): Promise<void> {
     store.dispatch(action);
     const isVisible = selectVisibilityPredicate(store.getState(), profileId);
-    const recordIds = selectReceivedEvents(store.getState(), profileId)
+    const eventIds = selectReceivedEvents(store.getState(), profileId)
       .filter((event) => !isVisible(event))
       .map(({ id }) => id);
-    return changeFlags(changesSeen({ profileId, kind: 'event', recordIds }));
+    return changeFlags(eventChangesRemoved({ profileId, eventIds }));
   }
 
   return {

@@ -1,4 +1,7 @@
+import { difference } from 'es-toolkit';
+
 import type { SharedEvent } from '../../domain/model';
+import { eventChangesRemoved } from '../changes/changesSlice';
 import { selectCollection } from '../journal/journalSelectors';
 import { mergeCollection } from '../journal/journalThunks';
 import type { AppThunk } from '../openStore';
@@ -6,6 +9,8 @@ import type { RootState } from '../rootReducer';
 import { selectSharingClassKey, selectVisibilityPredicate } from './sharingSelectors';
 
 const LOAD_MARKER_ID = 'sharedEventsLoad';
+
+const getIds = (events: readonly SharedEvent[]) => events.map(({ id }) => id);
 
 /** The count makes the marker invalid when an unreadable part of the cache has been dropped. */
 function createLoadMarker(state: RootState, profileId: string) {
@@ -35,6 +40,10 @@ export function replaceClassEvents(
   return (dispatch, getState) => {
     const isClassLoaded = selectIsClassLoaded(getState(), profileId);
     const isVisible = selectVisibilityPredicate(getState(), profileId);
+    const storedEvents = selectCollection(getState(), profileId, 'sharedEvents');
+    const eventIds = difference(getIds(storedEvents), getIds(events));
+    // The topic of an event that its author withdrew must not stay in "What's new".
+    if (eventIds.length > 0) dispatch(eventChangesRemoved({ profileId, eventIds }));
     dispatch(
       mergeCollection(profileId, 'sharedEvents', events, {
         isRemovable: () => true,

@@ -76,6 +76,15 @@ export const changesSlice = createSlice({
         if (isMatch) item.isSeen = true;
       }
     },
+    eventChangesRemoved(
+      state,
+      { payload }: PayloadAction<{ profileId: string; eventIds: string[] }>,
+    ) {
+      const eventIds = new Set(payload.eventIds);
+      const isRemoved = ({ profileId, summary, recordId }: Change) =>
+        profileId === payload.profileId && summary.kind === 'event' && eventIds.has(recordId);
+      if (state.items.some(isRemoved)) state.items = state.items.filter((item) => !isRemoved(item));
+    },
     /** Marks the changes of every profile that were detected until the given time. */
     allChangesSeen(state, { payload: seenAt }: PayloadAction<Timestamp>) {
       for (const item of state.items) {
@@ -99,5 +108,10 @@ export const changesSlice = createSlice({
   },
 });
 
-export const { changesDetected, changesSeen, allChangesSeen, notifiedFlagsSet } =
-  changesSlice.actions;
+export const {
+  changesDetected,
+  changesSeen,
+  eventChangesRemoved,
+  allChangesSeen,
+  notifiedFlagsSet,
+} = changesSlice.actions;
