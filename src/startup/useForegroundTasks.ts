@@ -20,7 +20,7 @@ async function runLaunchTasks({ store, persistence, refresh }: Services): Promis
 
 /** The work that starts after the first render and lasts while the app is open. */
 export function useForegroundTasks(services: Services): void {
-  const { device, store, persistence, refresh, sharing } = services;
+  const { device, store, persistence, refresh, sharing, computerLinks } = services;
   const backgroundIntervalMinutes = useAppSelector(({ settings, accounts }) =>
     settings.syncMinutes === 'manual' || accounts.profiles.length === 0
       ? null
@@ -30,6 +30,8 @@ export function useForegroundTasks(services: Services): void {
   useEffect(() => void runLaunchTasks(services), [services]);
 
   useEffect(() => sharing.startListening(), [sharing]);
+
+  useEffect(() => computerLinks.startUnlinkRetries(), [computerLinks]);
 
   useEffect(() => startWidgetUpdates(services), [services]);
 

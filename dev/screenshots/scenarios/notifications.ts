@@ -66,6 +66,7 @@ export const scenarios: Scenario[] = [
     prepare: ({ phone }) => (phone.device.notifications.permission = 'denied'),
   },
   { ...computerLinks, state: 'empty' },
+  { ...computerLinks, state: 'unavailable', prepare: ({ phone }) => (phone.device.cloud = null) },
   { ...computerLinks, state: 'linked', isMain: true, height: 1000, prepare: linkBrowsers },
   { ...computerLinks, state: 'offline', prepare: ({ cloud }) => cloud.setOnline(false) },
   {

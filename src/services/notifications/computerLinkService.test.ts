@@ -46,6 +46,14 @@ it('finds a link whose response was lost', async () => {
   expect(getLinkCount()).toBe(1);
 });
 
+async function removeLastProfileOffline() {
+  cloud.setOnline(false);
+  const unlinkAllBrowsers = jest.spyOn(phone.services.computerLinks, 'unlinkAllBrowsers');
+  await phone.services.accounts.removeProfile(phone.store.getState().accounts.profiles[0].id);
+  await unlinkAllBrowsers.mock.results[0].value;
+  cloud.setOnline(true);
+}
+
 describe('with a linked browser', () => {
   beforeEach(() => phone.services.computerLinks.linkBrowser(browser.code));
 
@@ -112,6 +120,28 @@ describe('with a linked browser', () => {
     });
     await phone.services.computerLinks.refreshLinks();
     expect(getLinkCount()).toBe(0);
+  });
+
+  it('unlinks on reconnect after the last profile was removed offline', async () => {
+    const stopRetrying = phone.services.computerLinks.startUnlinkRetries();
+    await removeLastProfileOffline();
+
+    phone.device.connectivity.setIsOnline(true);
+    await phone.services.computerLinks.waitForRelays();
+
+    expect(browser.isLinked()).toBe(false);
+    stopRetrying();
+  });
+
+  it('unlinks at the next start after the last profile was removed offline', async () => {
+    await removeLastProfileOffline();
+    const { computerLinks } = (await phone.restart()).services;
+
+    const stopRetrying = computerLinks.startUnlinkRetries();
+    await computerLinks.waitForRelays();
+
+    expect(browser.isLinked()).toBe(false);
+    stopRetrying();
   });
 
   it('completes an offline unlink of all browsers before it relays again', async () => {

@@ -94,6 +94,10 @@ export function createComputerLinkService({ device, store, persistence }: Servic
     }
   }
 
+  function retryPendingUnlink(): void {
+    if (isUnlinkPending()) relayQueue.add(connectCloud).catch(noop);
+  }
+
   return {
     refreshLinks,
     linkBrowser,
@@ -101,6 +105,13 @@ export function createComputerLinkService({ device, store, persistence }: Servic
     unlinkBrowser,
     /** For the removal of the last profile. It never rejects; offline, it completes later. */
     unlinkAllBrowsers,
+    /** Without a profile, no sync completes a pending unlink. Returns a function that stops. */
+    startUnlinkRetries(): () => void {
+      retryPendingUnlink();
+      return device.connectivity.subscribe((isOnline) => {
+        if (isOnline) retryPendingUnlink();
+      });
+    },
     /** Sends to the linked browsers in the background. A failed relay is not repeated. */
     startRelay(notifications: RelayedNotification[]): void {
       relayQueue.add(() => relayNotifications(notifications)).catch(noop);
