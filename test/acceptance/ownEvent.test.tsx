@@ -145,6 +145,18 @@ it('saves to the profile that opened the editor after a notification switches pr
   expect(getEvents()).toMatchObject([{ topic: 'Ułamki' }]);
 });
 
+it('returns to the Agenda of its own profile after a declined switch to another', async () => {
+  const { phone } = await openEditor();
+  const [otherProfileId] = await act(() => phone.signIn(VULCAN_LOGINS.student));
+  await typeText('Topic', 'Ułamki');
+  await openLink(phone, { target: 'grades', profileId: otherProfileId });
+  await press('Keep editing');
+
+  await saveAndWaitForAgenda();
+
+  expect(queryCheckbox('Ułamki')).toBeOnTheScreen();
+});
+
 it('returns to Agenda with the change after an edit', async () => {
   await openEditor();
   await typeText('Topic', 'Ułamki');

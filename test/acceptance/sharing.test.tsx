@@ -1,7 +1,8 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { LIBRUS_LOGINS } from '../../dev/journals/librus/testLogins';
 import { createFakeCloudServer } from '../fakes/fakeCloud';
+import { PICKER_INPUT_TEST_ID } from '../fakes/fakeComponents';
 import { installSchoolDayClock } from '../support/clock';
 import { pressForToast } from '../support/pressForToast';
 import {
@@ -74,6 +75,24 @@ it('says that an offline share will be sent later, and sends it on reconnect', a
 
   await setIsOnline(author.phone, true);
   expect(await screen.findByText('Shared with the class')).toBeOnTheScreen();
+});
+
+it('refuses to share an event over a year ahead, until sharing is turned off', async () => {
+  const { author } = await createClassmates();
+  await openAgenda(author.phone);
+  await press('New event');
+  await typeText('Topic', 'Egzamin ósmoklasisty');
+  await press(/^Date/);
+  fireEvent.changeText(screen.getByTestId(PICKER_INPUT_TEST_ID), '2028-05-15');
+  await press(/^Confirm$/i);
+
+  await press('Share with class', 'switch');
+  expect(screen.getByText(/over a year ahead/)).toBeOnTheScreen();
+  await press('Save');
+  expect(author.getEvents()).toEqual([]);
+
+  await press('Share with class', 'switch');
+  expect(screen.queryByText(/over a year ahead/)).toBeNull();
 });
 
 it('says that the server refused a share', async () => {

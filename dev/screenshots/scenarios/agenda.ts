@@ -153,6 +153,17 @@ export const scenarios: Scenario[] = [
   },
   {
     ...editor,
+    state: 'dateNotShareable',
+    async steps(context) {
+      const { page, t } = context;
+      await fillEditor(context);
+      await pressButton(context, `${t('agenda.editor.date')},`);
+      await page.getByTestId('date-time-picker-input').fill('2028-05-15');
+      await pressButton(context, t('common.actions.confirm'));
+    },
+  },
+  {
+    ...editor,
     state: 'discard',
     async steps(context) {
       await fillEditor(context);

@@ -4,10 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { Banner, Button, IconButton, ScrollScreen } from '../../components';
 import { BackHeader } from '../../components/app/BackHeader';
 import { useProfile } from '../../components/app/ProfileScope';
+import { useOpenDeepLink } from '../../components/app/useOpenDeepLink';
 import { DeleteEventDialog } from '../../components/events/DeleteEventDialog';
 import { useOwnEventActions } from '../../components/events/useOwnEventActions';
 import { useDiscardGuard } from '../../components/forms/useDiscardGuard';
-import type { EventFormOutput } from '../../domain/events/eventForm';
+import type { EventFormErrorCode, EventFormOutput } from '../../domain/events/eventForm';
 import type { RootScreenProps } from '../../routes/routeParams';
 import { useServices } from '../../services/ServicesContext';
 import { selectOwnEvent } from '../../store/agenda/sharingSelectors';
@@ -17,7 +18,7 @@ import { ShareField } from './ShareField';
 import { useEventForm } from './useEventForm';
 import { useEventShare } from './useEventShare';
 
-export function EventEditorScreen({ route, navigation }: RootScreenProps<'EventEditor'>) {
+export function EventEditorScreen({ route }: RootScreenProps<'EventEditor'>) {
   const { eventId: editedEventId, initialValues } = route.params;
   const { t } = useTranslation();
   const { cryptography } = useServices().device;
@@ -31,16 +32,20 @@ export function EventEditorScreen({ route, navigation }: RootScreenProps<'EventE
   const { discardDialog, allowLeaving } = useDiscardGuard(form.formState.isDirty);
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   const isEditing = editedEventId !== undefined;
+  const openDeepLink = useOpenDeepLink();
+  // Shown by the Save button, since the date and the sharing switch may not fit on one screen.
+  const dateErrorCode = form.formState.errors.date?.message as EventFormErrorCode | undefined;
+  const footerMessage = dateErrorCode ? t(`agenda.editor.errors.${dateErrorCode}`) : errorMessage;
 
-  /** An edit starts on the event's detail screen, which closes too. */
-  function returnToList(): void {
+  /** A link, because a notification tap can have activated another profile in the meantime. */
+  function returnToAgenda(): void {
     allowLeaving();
-    navigation.pop(isEditing ? 2 : 1);
+    void openDeepLink({ target: 'agenda', profileId });
   }
 
   function saveEvent({ isShared, ...content }: EventFormOutput): void {
     const input = { ...content, profileId, share: isShared ? share : null };
-    saving.mutate(input, { onSuccess: returnToList });
+    saving.mutate(input, { onSuccess: returnToAgenda });
   }
 
   const deleteButton = isEditing && (
@@ -63,7 +68,7 @@ export function EventEditorScreen({ route, navigation }: RootScreenProps<'EventE
       }
       footer={
         <>
-          {errorMessage && <Banner variant="error" message={errorMessage} />}
+          {footerMessage && <Banner variant="error" message={footerMessage} />}
           <Button
             label={t('common.actions.save')}
             isLoading={saving.isPending}
@@ -78,7 +83,7 @@ export function EventEditorScreen({ route, navigation }: RootScreenProps<'EventE
         isVisible={isConfirmingDeletion}
         isShared={Boolean(storedEvent?.share)}
         onClose={() => setIsConfirmingDeletion(false)}
-        onConfirm={() => deletion.mutate(undefined, { onSuccess: returnToList })}
+        onConfirm={() => deletion.mutate(undefined, { onSuccess: returnToAgenda })}
       />
       {discardDialog}
     </ScrollScreen>

@@ -8,7 +8,11 @@ import type { EventForm } from './useEventForm';
 
 export function ShareField({ form, share }: { form: EventForm; share: EventShare | null }) {
   const { t } = useTranslation();
-  const { field } = useController({ control: form.control, name: 'isShared' });
+  const { field } = useController({
+    control: form.control,
+    name: 'isShared',
+    rules: { deps: 'date' },
+  });
   const problem = useSharingProblem() ?? (share ? null : 'classUnknown');
 
   return (

@@ -11,7 +11,7 @@ export function useScheduleValues({ control, setValue }: EventForm) {
 
   function setScheduleValues(changes: Partial<ScheduleValues>): void {
     const values = { date, slot, subject, ...changes };
-    setValue('date', values.date, { shouldDirty: true });
+    setValue('date', values.date, { shouldDirty: true, shouldValidate: true });
     setValue('slot', values.slot, { shouldDirty: true });
     setValue('subject', values.subject, { shouldDirty: true });
   }

@@ -165,6 +165,7 @@ describe('lesson detail', () => {
     await pressAndWaitForToast('Save', 'Event saved');
     await waitUntilIdle(phone);
 
+    expect(await screen.findByRole('tab', { name: 'Undone' })).toBeOnTheScreen();
     const state = phone.store.getState();
     expect(selectAgendaEvents(state, String(selectActiveProfileId(state)))).toContainEqual(
       expect.objectContaining({ topic: 'Kwasy', date: '2027-01-14', slot: 3, subject: 'Chemia' }),
