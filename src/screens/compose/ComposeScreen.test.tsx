@@ -83,6 +83,28 @@ describe.each(MAILBOX_SYSTEMS)('Compose on $name', (system) => {
   });
 });
 
+it('closes a reply that was reopened during its request, once it is sent', async () => {
+  const { phone, messageId } = await openApp();
+  await openLink(phone, { target: 'message', recordId: messageId });
+  await press('Reply');
+  await typeText('Message', TEXT);
+  const { sendRequest } = phone.journals;
+  let resumeRequests;
+  const networkDelay = new Promise((resolve) => (resumeRequests = resolve));
+  jest
+    .spyOn(phone.journals, 'sendRequest')
+    .mockImplementation((...parameters) => networkDelay.then(() => sendRequest(...parameters)));
+  await press('Send');
+  await press('Close');
+  await press('Reply');
+
+  resumeRequests();
+  await screen.findByText('Message sent');
+  await waitUntilIdle(phone);
+
+  expect(screen.queryByRole('button', { name: 'Send' })).toBeNull();
+});
+
 it('names each missing field', async () => {
   const { phone } = await openApp();
   await openMessagesTab(phone);

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useIsFetching, useMutation } from '@tanstack/react-query';
 import type { TFunction } from 'i18next';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAppToast } from '../../components';
@@ -11,6 +12,7 @@ import {
   type SendOutcome,
 } from '../../services/messages/draftSender';
 import { useServices } from '../../services/ServicesContext';
+import { selectDraft } from '../../store/messages/draftSelectors';
 import type { DraftAddress } from '../../store/messages/draftsSlice';
 
 export interface SendCommand {
@@ -31,8 +33,7 @@ export function useSendDraft(address: DraftAddress) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { showToast } = useAppToast();
-  const { messages, device } = useServices();
-  // The request can have started on an earlier visit to this draft.
+  const { messages, device, store, queryClient } = useServices();
   const isRequestRunning = useIsFetching({ queryKey: getSendQueryKey(address) }) > 0;
 
   function announceOutcome(outcome: SendOutcome, { action }: SendCommand): void {
@@ -54,6 +55,15 @@ export function useSendDraft(address: DraftAddress) {
     onSuccess: announceOutcome,
   });
   const isSent = data?.status === 'sent';
+
+  // Joins a request from an earlier visit, so that a sent message is not offered for sending again.
+  const { profileId, key } = address;
+  useEffect(() => {
+    const draft = selectDraft(store.getState(), { profileId, key });
+    if (draft && queryClient.isFetching({ queryKey: getSendQueryKey(draft) }) > 0) {
+      mutate({ action: 'checkDelivery', content: draft.content });
+    }
+  }, [store, queryClient, mutate, profileId, key]);
 
   return {
     runCommand: mutate,
