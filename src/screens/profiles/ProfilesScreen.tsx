@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Avatar, Button, ListRow, RowGroup, ScrollScreen, SectionHeader } from '../../components';
+import { Button, ListRow, RowGroup, ScrollScreen, SectionHeader } from '../../components';
+import { ProfileAvatar } from '../../components/accounts/ProfileAvatar';
 import { ProfileStatusTag } from '../../components/accounts/ProfileStatusTag';
 import { describeStudent } from '../../components/accounts/studentDescription';
 import { BackHeader } from '../../components/app/BackHeader';
@@ -27,7 +28,7 @@ function AccountSection({ account }: { account: Account }) {
               key={profile.id}
               title={profile.studentName}
               detail={describeStudent(profile, profiles, t)}
-              leading={<Avatar name={profile.studentName} variant="solid" />}
+              leading={<ProfileAvatar profile={profile} />}
               detailLineCount={2}
               titleTrailing={<ProfileStatusTag profile={profile} />}
               hasChevron
