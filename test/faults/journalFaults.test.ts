@@ -1,5 +1,5 @@
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
-import { pick, range } from 'es-toolkit';
+import { pick } from 'es-toolkit';
 
 import { selectSyncProblem } from '../../src/store/accounts/accountSelectors';
 import { selectChanges } from '../../src/store/changes/changeSelectors';
@@ -150,7 +150,7 @@ describe.each(JOURNAL_SYSTEMS)('$name', ({ name: systemName, login, getStudent }
   describe.each(OUTAGE_FAULTS)('with $faultName in every data response', ({ fault }) => {
     it('shows the error after three syncs, and recovers in one', async () => {
       const banners = [];
-      for (const _syncIndex of range(3)) {
+      while (banners.length < 3) {
         await syncWithFault(/\/2\.0\/|wiadomosci|\/mobile\//, fault);
         banners.push(getBanner());
       }

@@ -32,7 +32,7 @@ export interface System {
   createId(): string;
 }
 
-type Step = (system: System, profile: ProfileModel, model: Model) => Promise<unknown> | void;
+type Step = (system: System, profile: ProfileModel, model: Model) => unknown;
 
 export function setOnline({ phone, cloud }: System, model: Model, isOnline: boolean): void {
   model.isOnline = isOnline;
