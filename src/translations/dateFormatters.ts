@@ -20,6 +20,11 @@ const DAY_NAMES = { en: englishCommon.days, pl: polishCommon.days };
 const isSameYear = (date: DateString, otherDate: DateString) =>
   date.slice(0, 4) === otherDate.slice(0, 4);
 
+/** Whether a reader infers the right year of `date` when it is left out. */
+export function isYearImplied(date: DateString, today: DateString): boolean {
+  return isSameYear(date, today) || Math.abs(countDaysBetween(today, date)) < 180;
+}
+
 export function createDateFormatters(language: Language) {
   function formatPattern(date: DateString, pattern: string): string {
     return format(toCalendarDate(date), pattern, { locale: LOCALES[language] });
@@ -60,8 +65,7 @@ export function createDateFormatters(language: Language) {
   function formatRelativeDay(date: DateString, today: DateString): string {
     const dayDistance = Math.abs(countDaysBetween(today, date));
     if (dayDistance < 7) return findDayName(date, today) ?? formatPattern(date, 'EEE');
-    const isYearClear = isSameYear(date, today) || dayDistance < 180;
-    return isYearClear ? formatShortDate(date) : formatPattern(date, 'd MMM yyyy');
+    return isYearImplied(date, today) ? formatShortDate(date) : formatPattern(date, 'd MMM yyyy');
   }
 
   /** `Today`, `Tomorrow` or `Friday, 15 January` */

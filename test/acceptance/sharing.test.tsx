@@ -85,6 +85,7 @@ it('refuses to share an event over a year ahead, until sharing is turned off', a
   await press(/^Date/);
   fireEvent.changeText(screen.getByTestId(PICKER_INPUT_TEST_ID), '2028-05-15');
   await press(/^Confirm$/i);
+  expect(screen.getByText('15 May 2028')).toBeOnTheScreen();
 
   await press('Share with class', 'switch');
   expect(screen.getByText(/over a year ahead/)).toBeOnTheScreen();

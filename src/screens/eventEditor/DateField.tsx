@@ -4,11 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import { PickerField } from '../../components';
 import { useProfileId } from '../../components/app/ProfileScope';
+import { useToday } from '../../components/app/useClock';
 import { findSlotOnDay } from '../../domain/events/eventSlot';
 import type { DateString } from '../../domain/model';
 import { useServices } from '../../services/ServicesContext';
 import { selectSchoolDay } from '../../store/timetable/timetableSelectors';
 import { useTheme } from '../../theme/useTheme';
+import { isYearImplied } from '../../translations/dateFormatters';
 import { useFormatters } from '../../translations/useFormatters';
 import { useLanguage } from '../../translations/useLanguage';
 import type { EventForm } from './useEventForm';
@@ -16,7 +18,8 @@ import { useScheduleValues } from './useScheduleValues';
 
 export function DateField({ form, className }: { form: EventForm; className?: string }) {
   const { t } = useTranslation();
-  const { formatMediumDate } = useFormatters();
+  const { formatMediumDate, formatFullDate } = useFormatters();
+  const today = useToday();
   const { device, store } = useServices();
   const profileId = useProfileId();
   const language = useLanguage();
@@ -34,7 +37,9 @@ export function DateField({ form, className }: { form: EventForm; className?: st
     <>
       <PickerField
         label={t('agenda.editor.date')}
-        value={upperFirst(formatMediumDate(date))}
+        value={
+          isYearImplied(date, today) ? upperFirst(formatMediumDate(date)) : formatFullDate(date)
+        }
         onPress={() => setIsPicking(true)}
         className={className}
       />
