@@ -94,7 +94,12 @@ const hiddenEvents = {
 };
 
 export const scenarios: Scenario[] = [
-  { ...agenda, state: 'content', isMain: true, prepare: addEvents },
+  {
+    ...agenda,
+    state: 'content',
+    isMain: true,
+    prepare: (context) => markOldHomeworkDone(context).then(() => addEvents(context)),
+  },
   { ...agenda, state: 'offline', prepare: shareOffline },
   {
     ...agenda,
