@@ -9,7 +9,7 @@ import {
 const DELETION_BATCH_SIZE = 400;
 
 /** `linkCodes/{code}`: a browser that waits to be linked. */
-export interface LinkCode {
+interface LinkCode {
   browserUid: string;
   browserName: string | null;
   publicKey: string;
@@ -17,13 +17,13 @@ export interface LinkCode {
 }
 
 /** `linkAttempts/{phoneUid}`: the wrong codes that a phone sent in the current window. */
-export interface LinkAttempts {
+interface LinkAttempts {
   failureCount: number;
   expiresAt: Timestamp;
 }
 
 /** `links/{browserUid}`. */
-export interface Link {
+interface Link {
   phoneUid: string;
   browserName: string | null;
   publicKey: string;

@@ -22,7 +22,7 @@ export interface CalendarLabels {
   lessonStates: Record<Exclude<LessonState, 'normal'>, string>;
 }
 
-export interface CalendarExport {
+interface CalendarExport {
   /** Keeps the UIDs of two children distinct in one calendar. */
   studentKey: string;
   timetable: Timetable;

@@ -5,7 +5,7 @@ import { isDateInRange } from './schoolTime';
 export type Period = TermNumber | 'year';
 
 /** Returns null for a term whose dates the journal has not published. */
-export function getPeriodRange(schoolYear: SchoolYear, period: Period): DateRange | null {
+function getPeriodRange(schoolYear: SchoolYear, period: Period): DateRange | null {
   if (period === 'year') return schoolYear;
   return schoolYear.terms.find((term) => term.number === period) ?? null;
 }

@@ -57,7 +57,7 @@ export function toCalendarDate(date: DateString): Date {
   return parseISO(date);
 }
 
-export function fromCalendarDate(calendarDate: Date): DateString {
+function fromCalendarDate(calendarDate: Date): DateString {
   return format(calendarDate, 'yyyy-MM-dd');
 }
 

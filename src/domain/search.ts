@@ -1,12 +1,12 @@
 import { deburr } from 'es-toolkit';
 
-export interface HighlightSegment {
+interface HighlightSegment {
   text: string;
   isMatch: boolean;
 }
 
 /** `start` is inclusive and `end` is exclusive. */
-export interface TextRange {
+interface TextRange {
   start: number;
   end: number;
 }

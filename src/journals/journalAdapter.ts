@@ -35,7 +35,7 @@ export interface SessionStorage {
 }
 
 /** Persistent, non-secret values of one profile, such as lookup tables. A value can be missing. */
-export interface LookupCache {
+interface LookupCache {
   get: (name: string) => JsonValue | undefined;
   set: (name: string, value: JsonValue) => void;
 }

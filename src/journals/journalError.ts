@@ -1,6 +1,6 @@
 import type { JournalErrorKind, JournalFailure, LocalizedText } from '../domain/model';
 
-export interface JournalErrorDetails {
+interface JournalErrorDetails {
   /** An HTTP status or the journal's own status code. */
   statusCode?: number;
   /** The path of the response field that failed validation, such as `Grades.3.Date`. */

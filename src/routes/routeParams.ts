@@ -14,7 +14,7 @@ export type TabParams = {
 };
 
 /** These screens keep the profile that was active when they opened; `useProfile` returns it. */
-export type ProfileRouteParams = {
+type ProfileRouteParams = {
   LessonDetail: { lessonId: string };
   SubjectGrades: { subject: string };
   GradeDetail: { gradeId: string };
@@ -37,7 +37,7 @@ export type ProfileRouteParams = {
 };
 
 /** These screens follow the active profile. */
-export type GeneralRouteParams = {
+type GeneralRouteParams = {
   More: undefined;
   Family: undefined;
   WhatsNew: undefined;
@@ -54,7 +54,7 @@ export type GeneralRouteParams = {
 };
 
 /** These screens also work without any profile. */
-export type SignInRouteParams = {
+type SignInRouteParams = {
   AddAccount: undefined;
   Login: { loginMethodId: string; reloginAccountId?: string };
 };

@@ -3,7 +3,7 @@ import { memoize, upperFirst } from 'es-toolkit';
 import type { IconName } from './icons';
 import { getNameTint, type TintName } from './tints';
 
-export interface SubjectAppearance {
+interface SubjectAppearance {
   tint: TintName;
   icon: IconName;
   /** At most `MAX_SHORT_NAME_LENGTH` characters, for a timetable cell or the widget. */

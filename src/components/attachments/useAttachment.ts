@@ -16,7 +16,7 @@ import { useProfileId } from '../app/ProfileScope';
 import { useReloginAction } from '../app/useReloginAction';
 import { useAppToast } from '../feedback/ToastProvider';
 
-export type AttachmentState = 'remote' | 'downloading' | 'stored';
+type AttachmentState = 'remote' | 'downloading' | 'stored';
 
 export function useAttachment(attachment: Attachment) {
   const { t } = useTranslation();

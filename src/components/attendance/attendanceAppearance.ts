@@ -16,7 +16,7 @@ export const ATTENDANCE_TYPE_APPEARANCES: Record<
   other: { tint: 'gray', icon: 'more-horiz' },
 };
 
-export type AttendanceLevel = 'normal' | 'low' | 'critical';
+type AttendanceLevel = 'normal' | 'low' | 'critical';
 
 export function getAttendanceLevel(percentage: number | null): AttendanceLevel {
   if (percentage === null || percentage >= LOW_PERCENTAGE) return 'normal';

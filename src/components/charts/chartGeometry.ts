@@ -12,7 +12,7 @@ const MIN_AVERAGE_SPAN = 0.2;
 
 type Position = [x: number, y: number];
 
-export interface ChartGeometry {
+interface ChartGeometry {
   linePath: string;
   areaPath: string;
   positions: Position[];

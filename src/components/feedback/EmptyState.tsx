@@ -14,7 +14,7 @@ const VARIANTS = {
   unavailable: { icon: 'block', badgeColor: 'muted' },
 } as const;
 
-export type EmptyStateVariant = keyof typeof VARIANTS;
+type EmptyStateVariant = keyof typeof VARIANTS;
 
 interface EmptyStateProps {
   variant?: EmptyStateVariant;

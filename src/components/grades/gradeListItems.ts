@@ -4,7 +4,7 @@ import type { GradeRow } from '../../domain/grades/gradeRows';
 import type { SubjectSummary } from '../../domain/grades/gradeSummary';
 import type { Grade } from '../../domain/model';
 
-export type GradeSectionTitle =
+type GradeSectionTitle =
   | 'grades.title'
   | 'grades.behaviour'
   | 'grades.subject.summaryGrades'

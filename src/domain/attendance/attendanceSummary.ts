@@ -48,7 +48,7 @@ export function calculateAttendanceTotals(entries: readonly Attendance[]): Atten
   };
 }
 
-export function calculateAbsenceMargin(totals: AttendanceTotals): AbsenceMargin | null {
+function calculateAbsenceMargin(totals: AttendanceTotals): AbsenceMargin | null {
   if (totals.percentage === null) return null;
   const lessonCount = totals.presentCount - totals.absentCount;
   if (lessonCount > 0) return { status: 'belowLimit', lessonCount };

@@ -1,7 +1,7 @@
 import type { Profile } from '../model';
 import { collapseWhitespace, truncateText } from '../text';
 
-export const MAX_AUTHOR_NAME_LENGTH = 40;
+const MAX_AUTHOR_NAME_LENGTH = 40;
 
 /**
  * Returns `Zofia K.`, or `Anna K. (rodzic)` for a parent with `parentLabel` set to `rodzic`. A

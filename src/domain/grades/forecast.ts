@@ -8,9 +8,9 @@ import { parseTargetAverageInput } from './simulator';
 /** The lowest averages that give the grades 2, 3, 4, 5 and 6. */
 export const DEFAULT_GRADE_THRESHOLDS: readonly number[] = [1.75, 2.75, 3.75, 4.75, 5.5];
 
-export type ThresholdError = InputError | 'notAscending';
+type ThresholdError = InputError | 'notAscending';
 
-export interface ParsedThresholds {
+interface ParsedThresholds {
   /** Null while any field is invalid. */
   thresholds: number[] | null;
   errors: (ThresholdError | null)[];

@@ -21,7 +21,7 @@ export interface PointsTotal {
 }
 
 /** The grades of one subject, or of behaviour, in a period. Lists are oldest first. */
-export interface GradeGroup {
+interface GradeGroup {
   /** Every grade, of any kind and scale. */
   grades: Grade[];
   proposed: Grade | null;

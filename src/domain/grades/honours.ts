@@ -6,7 +6,7 @@ import { collapseWhitespace } from '../text';
 import type { Forecast } from './forecast';
 
 export const HONOURS_MIN_AVERAGE = 4.75;
-export const HONOURS_MIN_CLASS_LEVEL = 4;
+const HONOURS_MIN_CLASS_LEVEL = 4;
 
 const SUFFICIENT_BEHAVIOUR = new Set(['wzorowe', 'wz', 'bardzo dobre', 'bdb']);
 const INSUFFICIENT_BEHAVIOUR = new Set(

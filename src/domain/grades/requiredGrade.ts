@@ -11,12 +11,12 @@ export const MAX_TOP_GRADE_COUNT = 30;
 /** Plain marks come first, so they win a tie at a school where plus or minus is worth 0. */
 const GRADE_SYMBOLS = '1 2 3 4 5 6 1+ 2+ 3+ 4+ 5+ 2- 3- 4- 5- 6-'.split(' ');
 
-export interface GradeOption {
+interface GradeOption {
   symbol: string;
   value: number;
 }
 
-export type RequiredGrade =
+type RequiredGrade =
   /** `grade` is the lowest next grade that keeps the target. */
   | { status: 'alreadyReached'; grade: GradeOption | null }
   | { status: 'singleGrade'; grade: GradeOption }

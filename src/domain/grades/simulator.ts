@@ -13,8 +13,8 @@ import {
   type ParsedInput,
 } from '../numberInput';
 
-export const GRADE_RANGE: NumberRange = { min: MIN_GRADE, max: MAX_GRADE };
-export const WEIGHT_RANGE: NumberRange = { min: 0, max: 10 };
+const GRADE_RANGE: NumberRange = { min: MIN_GRADE, max: MAX_GRADE };
+const WEIGHT_RANGE: NumberRange = { min: 0, max: 10 };
 
 export interface SimulatorRow {
   id: string;
@@ -24,12 +24,12 @@ export interface SimulatorRow {
   original: Grade | null;
 }
 
-export interface SimulatorRowErrors {
+interface SimulatorRowErrors {
   value: InputError | null;
   weight: InputError | null;
 }
 
-export interface Simulation {
+interface Simulation {
   /** In the order of the rows. */
   errors: SimulatorRowErrors[];
   /** Null while any field is invalid. */

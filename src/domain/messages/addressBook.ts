@@ -8,7 +8,7 @@ type RecipientGroup = Recipient['group'];
 const STAFF_GROUPS: RecipientGroup[] = ['formTutors', 'teachers', 'staff'];
 const GROUP_ORDER: RecipientGroup[] = [...STAFF_GROUPS, 'parents', 'students', 'other'];
 
-export interface AddressBookEntry {
+interface AddressBookEntry {
   recipient: Recipient;
   searchText: string;
 }

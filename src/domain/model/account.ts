@@ -2,7 +2,7 @@ import type { GradeModifiers, TermNumber } from './grade';
 import type { JournalErrorKind, Resource } from './resource';
 import type { DateRange, Timestamp } from './time';
 
-export type AccountStatus = 'active' | 'needsRelogin' | 'error';
+type AccountStatus = 'active' | 'needsRelogin' | 'error';
 
 /** One login at one journal. Its credentials are in secure storage, keyed by `id`. */
 export interface Account {

@@ -1,6 +1,6 @@
 import type { JsonValue, MessageBody, ResourceRecords, ScopeState, SharedEvent } from '../model';
 
-export interface Lookup {
+interface Lookup {
   id: string;
   value: JsonValue;
 }

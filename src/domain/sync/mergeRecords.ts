@@ -8,7 +8,7 @@ export interface RecordUpdate<Item> {
   previousRecord: Item | null;
 }
 
-export interface MergeResult<Item> {
+interface MergeResult<Item> {
   /** The stored array itself when nothing changed. */
   records: readonly Item[];
   updates: RecordUpdate<Item>[];

@@ -2,7 +2,7 @@ import type { Lesson, LessonDetails } from '../model';
 
 const DETAIL_FIELDS = ['subject', 'teacher', 'room'] as const;
 
-export interface DetailChange {
+interface DetailChange {
   field: keyof LessonDetails;
   previous: string;
   current: string | null;

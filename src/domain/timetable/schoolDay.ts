@@ -20,7 +20,7 @@ export interface SchoolDay {
   partialFreeDays: FreeDay[];
 }
 
-export interface DayBounds {
+interface DayBounds {
   startTime: TimeString;
   endTime: TimeString;
 }

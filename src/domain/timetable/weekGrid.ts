@@ -23,7 +23,7 @@ export interface WeekGrid {
   rows: WeekGridRow[];
 }
 
-export interface GridPosition {
+interface GridPosition {
   rowIndex: number;
   /** From 0 at the top of the row to 1 at its bottom. */
   fraction: number;

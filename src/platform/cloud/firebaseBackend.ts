@@ -6,7 +6,7 @@ import { createFirebaseLinks } from './firebaseLinks';
 import { getBrowserPageUrl } from './firebaseProject';
 import type { GetRandomBytes } from './relayEncryption';
 
-export interface FirebaseBackendOptions extends FirebaseConnectionOptions {
+interface FirebaseBackendOptions extends FirebaseConnectionOptions {
   getRandomBytes: GetRandomBytes;
 }
 

@@ -3,7 +3,7 @@ export const FUNCTIONS_REGION = 'europe-central2';
 /** The ports of `firebase.json`. */
 export const EMULATOR_PORTS = { auth: 9099, firestore: 8080, functions: 5001 } as const;
 
-export interface FirebaseConfig {
+interface FirebaseConfig {
   apiKey: string;
   projectId: string;
 }

@@ -26,5 +26,3 @@ export function createFirebaseServices(options: FirebaseServicesOptions) {
   }
   return { app, auth, firestore, functions };
 }
-
-export type FirebaseServices = ReturnType<typeof createFirebaseServices>;

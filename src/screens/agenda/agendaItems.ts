@@ -4,7 +4,7 @@ import type { AgendaDay, AgendaSections } from '../../domain/events/agendaSectio
 import type { AgendaEvent, DateString } from '../../domain/model';
 
 /** A journal has no done flags, so months of homework can be overdue; today must stay in view. */
-export const COLLAPSED_OVERDUE_COUNT = 2;
+const COLLAPSED_OVERDUE_COUNT = 2;
 
 export type CollapsibleSection = 'overdue' | 'earlier';
 

@@ -15,7 +15,7 @@ import { useServices } from '../../services/ServicesContext';
 import { selectDraft } from '../../store/messages/draftSelectors';
 import type { DraftAddress } from '../../store/messages/draftsSlice';
 
-export interface SendCommand {
+interface SendCommand {
   action: 'send' | 'resend' | 'checkDelivery';
   /** Stays on the screen while it closes, when the draft no longer exists. */
   content: OutgoingMessage;

@@ -10,7 +10,7 @@ import { selectHasOnlyZeroWeights } from '../../store/grades/gradeSelectors';
 import { useAppSelector } from '../../store/hooks';
 import { useFormatters } from '../../translations/useFormatters';
 
-export interface AverageChoice {
+interface AverageChoice {
   name: 'usesSchoolModifiers' | 'isUnweighted';
   /** Undefined until the user answers the offer. */
   value: boolean | undefined;

@@ -7,7 +7,7 @@ import { parseSearchQuery } from '../../domain/search';
 import { useAppSelector } from '../../store/hooks';
 import { selectSearchEntries } from '../../store/messages/messageSelectors';
 
-export interface FolderSearch {
+interface FolderSearch {
   terms: readonly string[];
   matches: Record<MessageFolder, SearchEntry[]>;
 }

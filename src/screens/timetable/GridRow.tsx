@@ -9,7 +9,7 @@ import { useFormatters } from '../../translations/useFormatters';
 import { CELL_GAP, GUTTER_WIDTH, PARALLEL_CELL_GAP } from './gridLayout';
 import { LessonCell } from './LessonCell';
 
-export interface CurrentTime {
+interface CurrentTime {
   date: DateString;
   time: TimeString;
 }

@@ -17,8 +17,6 @@ import { waitForSyncs } from './runningSyncs';
 import { saveProfiles } from './saveProfiles';
 import { createSignInService } from './signInService';
 
-export type AccountService = ReturnType<typeof createAccountService>;
-
 interface AccountDependencies {
   vault: CredentialVault;
   refresh: RefreshService;

@@ -18,7 +18,7 @@ export type AttachmentLocation = { kind: 'file'; path: string } | { kind: 'webPa
 
 export type DownloadFailure = 'offline' | 'tooLarge' | 'needsRelogin' | 'download' | 'storage';
 
-export type DownloadOutcome =
+type DownloadOutcome =
   AttachmentLocation | { kind: 'failed'; failure: DownloadFailure } | { kind: 'profileRemoved' };
 
 export function getDownloadQueryKey(profileId: string, attachmentId: string) {

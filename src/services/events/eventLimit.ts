@@ -2,7 +2,7 @@ import type { OwnEvent } from '../../domain/model';
 import type { OwnEventsState } from '../../store/agenda/ownEventsSlice';
 
 /** About 2,000 short events. The rest of the 1 MB of a stored value is left for the share queue. */
-export const MAX_OWN_EVENT_BYTES = 600_000;
+const MAX_OWN_EVENT_BYTES = 600_000;
 
 export class EventLimitError extends Error {
   override readonly name = 'EventLimitError';

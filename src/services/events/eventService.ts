@@ -26,8 +26,6 @@ import type { ServiceContext } from '../serviceContext';
 import type { SharingService } from '../sharing/sharingService';
 import { assertWithinEventLimit } from './eventLimit';
 
-export type EventService = ReturnType<typeof createEventService>;
-
 export interface EventInput extends EventContent {
   /** Saving the same id again replaces the event. */
   id: string;

@@ -19,7 +19,7 @@ import type { RequestFailure } from './requestFailure';
 export type SendFailure = RequestFailure | 'storage';
 
 /** Why another submission could give the recipients a duplicate. */
-export type DuplicateRisk = 'deliveryUnknown' | 'earlierVersionSent';
+type DuplicateRisk = 'deliveryUnknown' | 'earlierVersionSent';
 
 export type SendOutcome =
   | { status: 'sent' }

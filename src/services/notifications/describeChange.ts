@@ -5,7 +5,7 @@ import { collapseWhitespace } from '../../domain/text';
 import { formatLessonPosition } from '../../translations/lessonPosition';
 import type { Localizer } from '../../translations/localizer';
 
-export interface ChangeDescription {
+interface ChangeDescription {
   /** What happened: `New grade`. */
   event: string;
   /** What it concerns: `Matematyka: 5`. */

@@ -31,7 +31,7 @@ export function selectRegisterNumber(state: RootState, profileId: string): numbe
   return profile ? getRegisterNumber(profile) : null;
 }
 
-export type SyncProblem = 'needsRelogin' | 'offline' | 'error' | 'maintenance' | 'unreachable';
+type SyncProblem = 'needsRelogin' | 'offline' | 'error' | 'maintenance' | 'unreachable';
 
 /** What the profile's banner reports, if anything. */
 export function selectSyncProblem(state: RootState, profileId: string): SyncProblem | null {

@@ -12,7 +12,7 @@ import { isUnavailability } from '../../domain/sync/failures';
 import { selectCollection } from '../journal/journalSelectors';
 import type { RootState } from '../rootReducer';
 
-export type ReportOutcome = 'loaded' | 'partial' | 'unavailable' | 'failed';
+type ReportOutcome = 'loaded' | 'partial' | 'unavailable' | 'failed';
 
 export interface ReportEntry {
   resource: ScopeState['resource'];

@@ -15,7 +15,7 @@ export interface EventFlags {
   areClassSharesHidden: boolean;
 }
 
-export interface EventFlagsState {
+interface EventFlagsState {
   flagsByProfileId: Record<string, EventFlags>;
 }
 

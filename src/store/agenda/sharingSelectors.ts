@@ -50,7 +50,7 @@ export const selectReceivedEvents = createSelector(
 const selectHiddenEventIds = (state: RootState, profileId: string) =>
   selectEventFlags(state, profileId).hiddenEventIds;
 
-export const selectHiddenAuthors = (state: RootState, profileId: string) =>
+const selectHiddenAuthors = (state: RootState, profileId: string) =>
   selectEventFlags(state, profileId).hiddenAuthors;
 
 export const selectAreClassSharesHidden = (state: RootState, profileId: string) =>

@@ -10,12 +10,12 @@ export const CHANGE_RETENTION_MS = 30 * millisecondsInDay;
 /** Keeps the stored value far below 1 MB. */
 const MAX_CHANGE_COUNT = 800;
 
-export interface ChangesState {
+interface ChangesState {
   /** Oldest first. */
   items: Change[];
 }
 
-export interface SeenChanges {
+interface SeenChanges {
   profileId: string;
   /** Omitted, it means every kind. */
   kind?: ChangeKind;

@@ -10,7 +10,7 @@ export interface GradePreferences {
   thresholds?: number[];
 }
 
-export interface GradePreferencesState {
+interface GradePreferencesState {
   period: Period;
   byProfileId: Record<string, GradePreferences>;
 }

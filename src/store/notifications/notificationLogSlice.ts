@@ -14,7 +14,7 @@ export interface ProfileLog {
   luckyNumberDate?: DateString | null;
 }
 
-export interface NotificationLogState {
+interface NotificationLogState {
   isPromptAnswered: boolean;
   profileLogs: Record<string, ProfileLog>;
   /** The links as the server last reported them, oldest first. */

@@ -18,7 +18,7 @@ function getCollectionKeyPrefix(profileId: string, name: CollectionName): string
   return `${getProfileKeyPrefix(profileId)}${name}:`;
 }
 
-export interface LoadedCollection<Item> {
+interface LoadedCollection<Item> {
   records: Item[];
   /** False when some stored records could not be read. */
   isComplete: boolean;

@@ -15,14 +15,14 @@ export interface ListDefinition<Row> {
   rowSchema: z.ZodType<Row>;
 }
 
-export interface RecordListDefinition<Row> extends ListDefinition<Row> {
+interface RecordListDefinition<Row> extends ListDefinition<Row> {
   /** Starts each domain id, since ids are unique only within one resource. */
   idPrefix: string;
   /** The field that holds the id in a raw row. Defaults to `Id`. */
   idKey?: string;
 }
 
-export interface RecordList<Row> extends ParsedRows<Row> {
+interface RecordList<Row> extends ParsedRows<Row> {
   path: string;
   idPrefix: string;
 }

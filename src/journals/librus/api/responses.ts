@@ -22,7 +22,7 @@ export function isHtmlPage(response: TextResponse): boolean {
   return /^\s*</.test(response.body);
 }
 
-export function isMaintenance({ status, url, redirectUrl }: ClientResponse<unknown>): boolean {
+function isMaintenance({ status, url, redirectUrl }: ClientResponse<unknown>): boolean {
   return status === 503 || (redirectUrl ?? url).includes('przerwa_techniczna');
 }
 

@@ -32,8 +32,6 @@ const linkedAccountsSchema = z.object({ accounts: z.array(linkedAccountSchema) }
 /** A Synergia login in a Konto LIBRUS. `accessToken` is null while the link is broken. */
 export type LinkedAccount = z.infer<typeof linkedAccountSchema>;
 
-export type PortalApi = ReturnType<typeof createPortalApi>;
-
 export function createPortalApi(dependencies: AccountDependencies) {
   const { storage, guard } = dependencies;
   const client = createCookieClient(dependencies, 'cookies');

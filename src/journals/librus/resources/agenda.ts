@@ -22,7 +22,7 @@ const startTimeSchema = timeSchema
   .transform((time) => (time === '00:00' ? null : (time ?? null)));
 
 /** Despite its name, `HomeWorks` is the agenda: tests, trips and meetings. */
-export const AGENDA = {
+const AGENDA = {
   path: 'HomeWorks',
   rootKey: 'HomeWorks',
   idPrefix: 'agenda-',
@@ -54,7 +54,7 @@ const MEETINGS = {
   }),
 };
 
-export const AGENDA_CATEGORIES = defineTextTable('HomeWorks/Categories', 'Categories', 'Name');
+const AGENDA_CATEGORIES = defineTextTable('HomeWorks/Categories', 'Categories', 'Name');
 
 const TYPE_PATTERNS: [EventType, RegExp][] = [
   ['quiz', /kartk[oó]wk/i],

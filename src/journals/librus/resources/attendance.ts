@@ -51,11 +51,7 @@ const attendanceTypeSchema = z
     return { type, typeName: Name, countsAs: getCountsAs(type, IsPresenceKind) };
   });
 
-export const ATTENDANCE_TYPES = defineLookupTable(
-  'Attendances/Types',
-  'Types',
-  attendanceTypeSchema,
-);
+const ATTENDANCE_TYPES = defineLookupTable('Attendances/Types', 'Types', attendanceTypeSchema);
 
 function getCountsAs(type: AttendanceType, isPresence: boolean | null): Attendance['countsAs'] {
   if (type === 'present' || type === 'late') return 'present';

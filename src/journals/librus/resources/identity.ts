@@ -18,7 +18,7 @@ import { createUnsupportedError } from '../auth/loginErrors';
 const PARENT_GROUP_IDS = [5, 6];
 const STUDENT_GROUP_ID = 8;
 
-export const meSchema = z.object({
+const meSchema = z.object({
   Me: z.object({
     Account: z.object({ UserId: idSchema, GroupId: numberSchema, ...personNameShape }),
     User: personNameSchema.nullish(),
@@ -37,7 +37,7 @@ const userSchema = z.object({
 
 const schoolSchema = z.object({ School: z.object({ Id: idSchema, Name: optionalTextSchema }) });
 
-export const classSchema = z.object({
+const classSchema = z.object({
   Class: z.object({
     Id: idSchema,
     Number: numberSchema.nullish(),
@@ -50,7 +50,7 @@ export const classSchema = z.object({
   }),
 });
 
-export const unitsSchema = z.object({
+const unitsSchema = z.object({
   Units: z.array(
     z.object({
       Id: idSchema,

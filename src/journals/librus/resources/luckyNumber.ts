@@ -13,7 +13,7 @@ const luckyNumberSchema = z
     number: row.LuckyNumber,
   }));
 
-export const luckyNumbersSchema = z.union([
+const luckyNumbersSchema = z.union([
   z
     .object({ LuckyNumber: luckyNumberSchema.nullable() })
     .transform(({ LuckyNumber }) => (LuckyNumber ? [LuckyNumber] : [])),

@@ -51,7 +51,7 @@ export const EDU_VULCAN_LOGIN_METHOD: WebLoginMethod = {
   injectedScript: PORTAL_SCRIPT,
 };
 
-export const accessSchema = z.object({
+const accessSchema = z.object({
   Success: z.boolean(),
   ErrorMessage: optionalTextSchema,
   /** One JWT per pupil and school. */
@@ -63,7 +63,7 @@ export const accessSchema = z.object({
   Surname: optionalTextSchema,
 });
 
-export const claimsSchema = z.object({ tenant: z.string().toLowerCase().regex(TENANT_PATTERN) });
+const claimsSchema = z.object({ tenant: z.string().toLowerCase().regex(TENANT_PATTERN) });
 
 function getTenantUrl(token: string): string {
   const [, claims] = attempt(() => jwtDecode(token));

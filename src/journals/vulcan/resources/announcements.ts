@@ -15,7 +15,7 @@ const ID_PREFIX = 'announcement:';
 /** The endpoint requires this value of `view`, whose meaning is not known. */
 const VIEW = 6;
 
-export const announcementSchema = withLegacyNames(
+const announcementSchema = withLegacyNames(
   { From: 'DateFrom', To: 'DateTo' },
   z.object({
     Id: z.number(),
@@ -28,7 +28,7 @@ export const announcementSchema = withLegacyNames(
   }),
 );
 
-export function toAnnouncement(row: z.infer<typeof announcementSchema>): Announcement {
+function toAnnouncement(row: z.infer<typeof announcementSchema>): Announcement {
   const id = ID_PREFIX + row.Id;
   return {
     id,

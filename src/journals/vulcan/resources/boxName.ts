@@ -1,4 +1,4 @@
-export interface BoxName {
+interface BoxName {
   personName: string;
   /** `P` staff, `R` or `O` parent or guardian, `U` pupil. */
   roleLetter: string | null;

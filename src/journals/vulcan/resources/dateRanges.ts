@@ -2,7 +2,7 @@ import type { DateRange, DateString } from '../../../domain/model';
 import { addDaysToDate } from '../../../domain/schoolTime';
 import type { StudentContext } from '../../journalAdapter';
 
-export interface SyncWindow extends DateRange {
+interface SyncWindow extends DateRange {
   name: 'recent' | 'earlier';
   refresh: 'routine' | 'daily';
 }

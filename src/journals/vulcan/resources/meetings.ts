@@ -14,7 +14,7 @@ const ID_PREFIX = 'meeting:';
 /** The journal's own term, in the language of the other topics. */
 const DEFAULT_TOPIC = 'Zebranie';
 
-export const meetingSchema = withLegacyNames(
+const meetingSchema = withLegacyNames(
   { DateAt: 'When' },
   z.object({
     Id: z.number(),
@@ -27,7 +27,7 @@ export const meetingSchema = withLegacyNames(
   }),
 );
 
-export function toMeeting(row: z.infer<typeof meetingSchema>): JournalEvent {
+function toMeeting(row: z.infer<typeof meetingSchema>): JournalEvent {
   const time = getTimePart(row.DateAt);
   return {
     id: ID_PREFIX + row.Id,

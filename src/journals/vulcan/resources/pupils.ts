@@ -58,7 +58,7 @@ export const pupilSchema = z.object({
 
 export type PupilRow = z.infer<typeof pupilSchema>;
 
-export interface PupilSource {
+interface PupilSource {
   tenantUrl: string;
   /** From the eduVULCAN portal, where the pupil list has no `Login`. */
   accountHolderName: string | null;

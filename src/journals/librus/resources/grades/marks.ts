@@ -24,13 +24,13 @@ const markSchema = subjectGradeSchema.extend({
 
 const MARKS = { path: 'Grades', rootKey: 'Grades', idPrefix: 'mark-', rowSchema: markSchema };
 
-export const MARK_CATEGORIES = defineLookupTable(
+const MARK_CATEGORIES = defineLookupTable(
   'Grades/Categories',
   'Categories',
   weightedCategorySchema,
 );
 
-export const MARK_COMMENTS = defineTextTable('Grades/Comments', 'Comments', 'Text');
+const MARK_COMMENTS = defineTextTable('Grades/Comments', 'Comments', 'Text');
 
 function getKind(row: z.infer<typeof markSchema>): GradeKind {
   if (row.IsFinalProposition) return 'proposed';
