@@ -5,7 +5,7 @@ import { LIBRUS_LOGINS } from '../dev/journals/librus/testLogins';
 import { fakeComponents } from '../test/fakes/fakeComponents';
 import { createFakeDevice } from '../test/fakes/fakeDevice';
 import { installSchoolDayClock } from '../test/support/clock';
-import { openTab, press, renderApp, setIsOnline, syncApp } from '../test/support/renderApp';
+import { openTab, pressControl, renderApp, setIsOnline, syncApp } from '../test/support/renderApp';
 import { createTestPhone } from '../test/support/testPhone';
 import { App } from './App';
 
@@ -26,7 +26,7 @@ it('recovers from a failed read of stored data on Retry', async () => {
   await screen.findByText('Couldn’t open your data');
 
   device.keyValueStorage.shouldFailReads = false;
-  await press('Retry');
+  await pressControl('Retry');
 
   expect(await screen.findByText('LIBRUS Synergia')).toBeOnTheScreen();
 });

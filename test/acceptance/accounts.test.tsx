@@ -8,7 +8,7 @@ import { getAccounts, getProfiles, getSecretKeys, getStudentNames } from '../sup
 import { installSchoolDayClock } from '../support/clock';
 import {
   openLink,
-  press,
+  pressControl,
   renderApp,
   setIsOnline,
   syncApp,
@@ -38,21 +38,21 @@ async function openProfile(login, phoneOptions = {}) {
 async function submitSynergiaForm(phone: TestPhone, login: string, password = PASSWORD) {
   await typeText('Login', login);
   await typeText('Password', password);
-  await press(/^Sign in$/);
+  await pressControl(/^Sign in$/);
   await waitUntilIdle(phone);
 }
 
 async function submitKontoForm(phone: TestPhone) {
-  await press(/Konto LIBRUS/);
+  await pressControl(/Konto LIBRUS/);
   await typeText('E-mail address', LIBRUS_LOGINS.konto.values.email);
   await typeText('Password', PASSWORD);
-  await press(/^Sign in$/);
+  await pressControl(/^Sign in$/);
   await waitUntilIdle(phone);
 }
 
 async function openPortal() {
-  await press(/eduVULCAN/);
-  await press('Continue to eduvulcan.pl');
+  await pressControl(/eduVULCAN/);
+  await pressControl('Continue to eduvulcan.pl');
   return screen.getByTestId(LOGIN_WEB_VIEW_TEST_ID).props;
 }
 
@@ -64,8 +64,8 @@ describe('adding an account', () => {
     const phone = await openFreshApp();
 
     await submitKontoForm(phone);
-    await press('Add 2 profiles');
-    await press(/^Switch profile/);
+    await pressControl('Add 2 profiles');
+    await pressControl(/^Switch profile/);
     await waitUntilIdle(phone);
 
     expect(screen.getByRole('radio', { name: /Zofia Kowalska/ })).toBeChecked();
@@ -76,7 +76,7 @@ describe('adding an account', () => {
   it('Acceptance 2: a wrong password shows "Invalid login" and creates no profile', async () => {
     const phone = await openFreshApp();
 
-    await press(/LIBRUS Synergia/);
+    await pressControl(/LIBRUS Synergia/);
     await submitSynergiaForm(phone, '1234567', 'wrong password');
 
     expect(await screen.findByText('Invalid login')).toBeOnTheScreen();
@@ -87,7 +87,7 @@ describe('adding an account', () => {
 
   it('tells an unsupported account from an unreachable system', async () => {
     const phone = await openFreshApp();
-    await press(/LIBRUS Synergia/);
+    await pressControl(/LIBRUS Synergia/);
 
     await submitSynergiaForm(phone, LIBRUS_LOGINS.staff.values.login);
     expect(await screen.findByText('Unsupported account type')).toBeOnTheScreen();
@@ -101,9 +101,9 @@ describe('adding an account', () => {
     const phone = await createTestPhone();
     await phone.signIn(VULCAN_LOGINS.token);
     await renderApp(phone);
-    await press(/^Switch profile/);
-    await press('Add profile');
-    await press(/LIBRUS Synergia/);
+    await pressControl(/^Switch profile/);
+    await pressControl('Add profile');
+    await pressControl(/LIBRUS Synergia/);
     await typeText('Login', '1234567 ');
     await typeText('Password', PASSWORD);
 
@@ -119,8 +119,8 @@ describe('adding an account', () => {
     const phone = await openFreshApp();
     await submitKontoForm(phone);
 
-    await press(/Zofia Kowalska/, 'checkbox');
-    await press('Add 1 profile');
+    await pressControl(/Zofia Kowalska/, 'checkbox');
+    await pressControl('Add 1 profile');
     await findHeader('Jan Kowalski');
     await waitUntilIdle(phone);
 
@@ -129,7 +129,7 @@ describe('adding an account', () => {
 
   it('reports a full phone and adds nothing', async () => {
     const phone = await openFreshApp();
-    await press(/LIBRUS Synergia/);
+    await pressControl(/LIBRUS Synergia/);
     phone.device.keyValueStorage.failWritesAfter(0);
 
     await submitSynergiaForm(phone, '1234567');
@@ -161,7 +161,7 @@ describe('adding an account', () => {
     );
     await screen.findByText('Choose students');
 
-    await press('Back');
+    await pressControl('Back');
 
     await waitFor(() => expect(phone.journals.vulcan.getDevices()).toEqual([]));
   });
@@ -176,10 +176,10 @@ describe('the switcher', () => {
     phone.journals.vulcan.getStudent('tymon').revokeAccess();
     await renderApp(phone);
 
-    await press(/^Switch profile/);
+    await pressControl(/^Switch profile/);
     expect(screen.getByRole('radio', { name: /Jan Kowalski/ })).toHaveTextContent(/1 new/);
     expect(screen.getByRole('radio', { name: /Tymon/ })).toHaveTextContent(/Sign in again/);
-    await press(/Jan Kowalski/, 'radio');
+    await pressControl(/Jan Kowalski/, 'radio');
 
     expect(await findHeader('Jan Kowalski')).toBeOnTheScreen();
     expect(phone.device.haptics.impactCount).toBe(1);
@@ -191,7 +191,7 @@ describe('the switcher', () => {
     await phone.addAccount(LIBRUS_LOGINS.student);
     await renderApp(phone);
 
-    await press(/^Switch profile/);
+    await pressControl(/^Switch profile/);
 
     expect(screen.getByRole('radio', { name: /Parent · 7B/ })).toBeChecked();
     expect(screen.getByRole('radio', { name: /Student · 7B/ })).not.toBeChecked();
@@ -206,10 +206,10 @@ describe('a profile', () => {
     phone.journals.librus.getStudent('zofia').revokeAccess();
     await syncApp(phone);
 
-    await press('Sign in again');
+    await pressControl('Sign in again');
     await screen.findByDisplayValue('1234567');
     await typeText('Password', CHANGED_PASSWORD);
-    await press(/^Sign in$/);
+    await pressControl(/^Sign in$/);
 
     await findHeader('Zofia Kowalska');
     await waitUntilIdle(phone);
@@ -219,10 +219,10 @@ describe('a profile', () => {
   it('is not overwritten by a re-login in another role, which can be added', async () => {
     const { phone, profileId } = await openProfile(LIBRUS_LOGINS.parent);
     const profile = phone.getProfile(profileId);
-    await press('Sign in again');
+    await pressControl('Sign in again');
 
     await submitSynergiaForm(phone, LIBRUS_LOGINS.student.values.login);
-    await press('Add as another account');
+    await pressControl('Add as another account');
     await findHeader('Zofia Kowalska, Student');
     await waitUntilIdle(phone);
 
@@ -250,9 +250,9 @@ describe('a profile', () => {
     );
     await waitFor(() => expect(cloudServer.getEvents(classKey)).toHaveLength(1));
 
-    await press('Remove profile');
-    await press('Also delete 1 event shared with the class', 'checkbox');
-    await press(/^Remove$/);
+    await pressControl('Remove profile');
+    await pressControl('Also delete 1 event shared with the class', 'checkbox');
+    await pressControl(/^Remove$/);
     await screen.findByText('Profile removed');
 
     expect(await screen.findByText('Choose your e-journal')).toBeOnTheScreen();
@@ -265,8 +265,8 @@ describe('a profile', () => {
     const { phone } = await openProfile(LIBRUS_LOGINS.konto);
     await act(() => phone.services.accounts.removeProfile(getProfiles(phone)[1].id));
 
-    await press('Add a sibling');
-    await press('Add 1 profile');
+    await pressControl('Add a sibling');
+    await pressControl('Add 1 profile');
 
     expect(await findHeader('Jan Kowalski')).toBeOnTheScreen();
     await waitUntilIdle(phone);
@@ -274,14 +274,14 @@ describe('a profile', () => {
 
   it('refuses an invalid register number and saves a valid one', async () => {
     const { phone, profileId } = await openProfile(VULCAN_LOGINS.token);
-    await press(/Register number/);
+    await pressControl(/Register number/);
 
     await typeText('Register number', '0');
-    await press('Save');
+    await pressControl('Save');
     expect(screen.getByText('Enter a whole number from 1 to 99.')).toBeOnTheScreen();
 
     await typeText('Register number', ' 17');
-    await press('Save');
+    await pressControl('Save');
     await waitUntilIdle(phone);
     expect(phone.getProfile(profileId).manualRegisterNumber).toBe(17);
   });
@@ -289,8 +289,8 @@ describe('a profile', () => {
   it('copies its connection report', async () => {
     const { phone } = await openProfile(LIBRUS_LOGINS.parent);
 
-    await press('Connection report');
-    await press('Copy report');
+    await pressControl('Connection report');
+    await pressControl('Copy report');
 
     expect(await screen.findByText('Report copied')).toBeOnTheScreen();
     expect(phone.device.clipboard.text).toContain('grades: loaded');

@@ -7,8 +7,7 @@ import {
   createMailboxPhone,
   MAILBOX_SYSTEMS,
 } from '../support/mailboxSystems';
-import { openMessagesTab, pressAndAwaitRequests } from '../support/messageSteps';
-import { renderApp } from '../support/renderApp';
+import { openTab, pressControl, renderApp, waitUntilIdle } from '../support/renderApp';
 
 const OPENED_FILE = { path: expect.stringMatching(/\/Nuty\.pdf$/), mimeType: 'application/pdf' };
 
@@ -18,18 +17,22 @@ describe.each(MAILBOX_SYSTEMS)('an attachment of a $name message', (system) => {
   async function openMessage() {
     const { phone } = await createMailboxPhone(system);
     await renderApp(phone);
-    await openMessagesTab(phone);
+    await openTab('Messages');
+    await waitUntilIdle(phone);
     expect(system.getOpenCount(phone.journals)).toBe(0);
-    await pressAndAwaitRequests(phone, /^Unread, .*Próba chóru/);
+    await pressControl(/^Unread, .*Próba chóru/);
+    await waitUntilIdle(phone);
     return phone;
   }
 
   it('Acceptance 10: it opens, and a second tap opens it without a download', async () => {
     const phone = await openMessage();
-    await pressAndAwaitRequests(phone, 'Download Nuty.pdf');
+    await pressControl('Download Nuty.pdf');
+    await waitUntilIdle(phone);
     expect(phone.device.files.openedFiles).toEqual([OPENED_FILE]);
 
-    await pressAndAwaitRequests(phone, 'Open Nuty.pdf');
+    await pressControl('Open Nuty.pdf');
+    await waitUntilIdle(phone);
     expect(phone.device.files.openedFiles).toEqual([OPENED_FILE, OPENED_FILE]);
     expect(system.getDownloadCount(phone.journals)).toBe(1);
     expect(system.getOpenCount(phone.journals)).toBe(1);
@@ -38,12 +41,14 @@ describe.each(MAILBOX_SYSTEMS)('an attachment of a $name message', (system) => {
   it('offers Retry after a failed download', async () => {
     const phone = await openMessage();
     addFault(phone, system.downloadUrlPattern, { kind: 'droppedConnection' });
-    await pressAndAwaitRequests(phone, 'Download Nuty.pdf');
+    await pressControl('Download Nuty.pdf');
+    await waitUntilIdle(phone);
     expect(await screen.findByText('Couldn’t download the file.')).toBeOnTheScreen();
     expect(phone.device.files.bytesByPath.size).toBe(0);
 
     clearFaults(phone);
-    await pressAndAwaitRequests(phone, 'Retry');
+    await pressControl('Retry');
+    await waitUntilIdle(phone);
     expect(phone.device.files.openedFiles).toEqual([OPENED_FILE]);
   });
 });

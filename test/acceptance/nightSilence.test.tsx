@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { installSchoolDayClock } from '../support/clock';
-import { openLink, press, renderApp, syncApp } from '../support/renderApp';
+import { openLink, pressControl, renderApp, syncApp } from '../support/renderApp';
 import { changeSettings, createSyncedPhone } from '../support/syncedPhone';
 
 installSchoolDayClock();
@@ -13,7 +13,7 @@ async function receiveGradeAt(hour: number) {
   changeSettings(phone, { nightSilence: false });
   await renderApp(phone);
   await openLink(phone, { target: 'settings' });
-  await press('Night silence', 'switch');
+  await pressControl('Night silence', 'switch');
   expect(screen.getByText('22:00 – 07:00')).toBeOnTheScreen();
 
   zofia.addGrade({ subject: 'Matematyka', value: '5' });

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { installSchoolDayClock } from '../support/clock';
 import { writeMessage } from '../support/messageSteps';
 import { createMailboxPhone, loadFormTutor, MAILBOX_SYSTEMS } from '../support/mailboxSystems';
-import { openTab, press, renderApp, setIsOnline, waitUntilIdle } from '../support/renderApp';
+import { openTab, pressControl, renderApp, setIsOnline, waitUntilIdle } from '../support/renderApp';
 
 installSchoolDayClock();
 
@@ -28,7 +28,7 @@ describe.each(MAILBOX_SYSTEMS)('a $name profile after a restart with no connecti
   it('Acceptance 9: sending shows an error, keeps the text, and is not repeated online', async () => {
     const { phone, student, tutor } = await restartOffline();
     await writeMessage(phone, tutor.name, 'Nieobecność', 'Córka jest przeziębiona.');
-    await press('Send');
+    await pressControl('Send');
 
     expect(await screen.findByRole('alert')).toHaveTextContent(/Message not sent\. You’re offline/);
     expect(screen.getByLabelText('Message')).toHaveDisplayValue('Córka jest przeziębiona.');

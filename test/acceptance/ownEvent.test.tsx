@@ -4,14 +4,14 @@ import { LIBRUS_LOGINS } from '../../dev/journals/librus/testLogins';
 import { VULCAN_LOGINS } from '../../dev/journals/vulcan/testLogins';
 import { PICKER_INPUT_TEST_ID } from '../fakes/fakeComponents';
 import { installSchoolDayClock } from '../support/clock';
-import { pressForToast } from '../support/pressForToast';
 import {
   openLink,
   openTab,
-  press,
+  pressControl,
   renderApp,
   syncApp,
   typeText,
+  waitForToast,
   waitUntilIdle,
 } from '../support/renderApp';
 import { signInClassMember } from '../support/sharingPhones';
@@ -22,12 +22,13 @@ async function openEditor(login = LIBRUS_LOGINS.empty) {
   const student = await signInClassMember(login, null);
   await renderApp(student.phone);
   await openTab('Agenda');
-  await press('New event');
+  await pressControl('New event');
   return student;
 }
 
 async function saveAndWaitForAgenda() {
-  await pressForToast('Save', 'Event saved');
+  await pressControl('Save');
+  await waitForToast('Event saved');
   await screen.findByRole('tab', { name: 'Undone' });
 }
 
@@ -35,17 +36,18 @@ const queryCheckbox = (topic: string) => screen.queryByRole('checkbox', { name: 
 
 it('Acceptance 5: a done test for tomorrow moves under Done and survives a sync', async () => {
   const { phone, getEvents } = await openEditor();
-  await press('Test', 'radio');
+  await pressControl('Test', 'radio');
   await typeText('Topic', '  Ułamki ');
-  await press(/^Date/);
+  await pressControl(/^Date/);
   fireEvent.changeText(screen.getByTestId(PICKER_INPUT_TEST_ID), '2027-01-14');
-  await press(/^Confirm$/i);
+  await pressControl(/^Confirm$/i);
   await saveAndWaitForAgenda();
 
-  await press('Undone', 'tab');
-  await pressForToast('Done: Ułamki', 'Marked as done', 'checkbox');
+  await pressControl('Undone', 'tab');
+  await pressControl('Done: Ułamki', 'checkbox');
+  await waitForToast('Marked as done');
   expect(queryCheckbox('Ułamki')).toBeNull();
-  await press('Done', 'tab');
+  await pressControl('Done', 'tab');
   await syncApp(phone);
 
   expect(screen.getByRole('heading', { name: 'Tomorrow' })).toBeOnTheScreen();
@@ -57,9 +59,10 @@ it('undoes a done mark from the toast', async () => {
   await openEditor();
   await typeText('Topic', 'Ułamki');
   await saveAndWaitForAgenda();
-  await pressForToast('Done: Ułamki', 'Marked as done', 'checkbox');
+  await pressControl('Done: Ułamki', 'checkbox');
+  await waitForToast('Marked as done');
 
-  await press('Undo');
+  await pressControl('Undo');
 
   expect(queryCheckbox('Ułamki')).not.toBeChecked();
 });
@@ -69,7 +72,7 @@ it('shows errors beside a blank topic and over-long notes, and saves nothing', a
   await typeText('Topic', '   ');
   await typeText('Notes', 'a'.repeat(2001));
 
-  await press('Save');
+  await pressControl('Save');
 
   expect(screen.getByText('Enter a topic.')).toBeOnTheScreen();
   expect(screen.getByText('Notes can have at most 2,000 characters.')).toBeOnTheScreen();
@@ -81,8 +84,8 @@ it('fills in the subject from the chosen lesson', async () => {
   const lessons = phone.getRecords(profileId, 'lessons');
   const lesson = lessons.find(({ date, slot }) => date === '2027-01-14' && slot === 2);
 
-  await press(/^Lesson,/);
-  await press(/Lesson 2/, 'radio');
+  await pressControl(/^Lesson,/);
+  await pressControl(/Lesson 2/, 'radio');
 
   expect(screen.getByRole('button', { name: `Subject, ${lesson?.subject}` })).toBeOnTheScreen();
 });
@@ -96,10 +99,10 @@ it('offers the next lesson of the chosen subject', async () => {
         date > '2027-01-13' && subject === 'Biologia' && state !== 'cancelled',
     );
   await typeText('Topic', 'Komórka');
-  await press(/^Subject,/);
-  await press(/Biologia/, 'radio');
+  await pressControl(/^Subject,/);
+  await pressControl(/Biologia/, 'radio');
 
-  await press('Use');
+  await pressControl('Use');
   await saveAndWaitForAgenda();
 
   expect(getEvents()).toMatchObject([{ date: lesson?.date, slot: lesson?.slot }]);
@@ -109,12 +112,12 @@ it('asks before discarding typed text', async () => {
   await openEditor();
   await typeText('Topic', 'Ułamki');
 
-  await press('Close');
-  await press('Keep editing');
+  await pressControl('Close');
+  await pressControl('Keep editing');
   expect(screen.getByLabelText('Topic')).toHaveDisplayValue('Ułamki');
 
-  await press('Close');
-  await press('Discard');
+  await pressControl('Close');
+  await pressControl('Discard');
   expect(await screen.findByText('Nothing planned')).toBeOnTheScreen();
 });
 
@@ -123,7 +126,7 @@ it('keeps the editor open when storage is full, and a second Save makes no dupli
   await typeText('Topic', 'Ułamki');
   phone.device.keyValueStorage.failWritesAfter(0);
 
-  await press('Save');
+  await pressControl('Save');
   await waitUntilIdle(phone);
   expect(screen.getByRole('alert')).toHaveTextContent(/Couldn’t save to this phone/);
 
@@ -139,7 +142,7 @@ it('saves to the profile that opened the editor after a notification switches pr
 
   await openLink(phone, { target: 'event', profileId: otherProfileId, recordId: 'deleted' });
   await screen.findByText('This event is gone');
-  await press('Back');
+  await pressControl('Back');
   await saveAndWaitForAgenda();
 
   expect(getEvents()).toMatchObject([{ topic: 'Ułamki' }]);
@@ -150,7 +153,7 @@ it('returns to the Agenda of its own profile after a declined switch to another'
   const [otherProfileId] = await act(() => phone.signIn(VULCAN_LOGINS.student));
   await typeText('Topic', 'Ułamki');
   await openLink(phone, { target: 'grades', profileId: otherProfileId });
-  await press('Keep editing');
+  await pressControl('Keep editing');
 
   await saveAndWaitForAgenda();
 
@@ -161,8 +164,8 @@ it('returns to Agenda with the change after an edit', async () => {
   await openEditor();
   await typeText('Topic', 'Ułamki');
   await saveAndWaitForAgenda();
-  await press(/Ułamki/);
-  await press('Edit');
+  await pressControl(/Ułamki/);
+  await pressControl('Edit');
 
   await typeText('Topic', 'Procenty');
   await saveAndWaitForAgenda();
@@ -175,11 +178,12 @@ it('deletes an event only after confirmation', async () => {
   const { getEvents } = await openEditor();
   await typeText('Topic', 'Ułamki');
   await saveAndWaitForAgenda();
-  await press(/Ułamki/);
+  await pressControl(/Ułamki/);
 
-  await press(/Delete event/);
+  await pressControl(/Delete event/);
   expect(getEvents()).toHaveLength(1);
-  await pressForToast('Delete', 'Event deleted');
+  await pressControl('Delete');
+  await waitForToast('Event deleted');
 
   await waitFor(() => expect(screen.getByText('Nothing planned')).toBeOnTheScreen());
 });

@@ -5,7 +5,14 @@ import { LIBRUS_LOGINS, PASSWORD } from '../../dev/journals/librus/testLogins';
 import * as lastSyncCardModule from '../../src/screens/home/LastSyncCard';
 import { gradePeriodSelected } from '../../src/store/grades/gradePreferencesSlice';
 import { advanceClock, installSchoolDayClock, setClock } from '../support/clock';
-import { openLink, openTab, press, renderApp, typeText, waitUntilIdle } from '../support/renderApp';
+import {
+  openLink,
+  openTab,
+  pressControl,
+  renderApp,
+  typeText,
+  waitUntilIdle,
+} from '../support/renderApp';
 import { createSyncedPhone } from '../support/syncedPhone';
 
 const HOUR_MS = 3_600_000;
@@ -18,14 +25,14 @@ it('offers to stop syncing beside the message about an expired account', async (
   zofia.endEnrolment();
   advanceClock(HOUR_MS);
   await renderApp(phone);
-  await press('Sign in again');
+  await pressControl('Sign in again');
   await screen.findByDisplayValue('1234567');
   await typeText('Password', PASSWORD);
-  await press(/^Sign in$/);
+  await pressControl(/^Sign in$/);
   await screen.findByText(/^This account has expired/);
 
-  await press('Left the school? Stop syncing');
-  await press(/^Stop syncing$/);
+  await pressControl('Left the school? Stop syncing');
+  await pressControl(/^Stop syncing$/);
   await waitUntilIdle(phone);
 
   expect(screen.getByText(NOT_SYNCING_MESSAGE)).toBeOnTheScreen();
@@ -38,7 +45,7 @@ it('replaces the countdown of a stopped profile with a notice that resumes it', 
   await renderApp(phone);
   expect(screen.queryByText('Lesson 3 ends in')).toBeNull();
 
-  await press('Resume syncing');
+  await pressControl('Resume syncing');
   await waitUntilIdle(phone);
 
   expect(screen.getByText('Lesson 3 ends in')).toBeOnTheScreen();
@@ -53,7 +60,7 @@ it('leads from the remembered term to a new grade of the other term', async () =
   await renderApp(phone);
   await openTab('Grades');
 
-  await press('Show the whole year');
+  await pressControl('Show the whole year');
 
   expect(screen.getByRole('button', { name: /^Chemia, .*1 new/ })).toBeOnTheScreen();
 });
@@ -95,7 +102,7 @@ it('starts again from Home after a screen has thrown', async () => {
   cardSpy.mockRestore();
   consoleSpy.mockRestore();
 
-  await press('Start again');
+  await pressControl('Start again');
 
   expect(await screen.findByText('Lesson 3 ends in')).toBeOnTheScreen();
 });

@@ -3,8 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { LIBRUS_LOGINS } from '../../dev/journals/librus/testLogins';
 import { VULCAN_LOGINS } from '../../dev/journals/vulcan/testLogins';
 import { installSchoolDayClock } from '../support/clock';
-import { pressAndAwaitRequests } from '../support/messageSteps';
-import { press, renderApp } from '../support/renderApp';
+import { pressControl, renderApp, waitUntilIdle } from '../support/renderApp';
 import { createTestPhone } from '../support/testPhone';
 
 const TODAY = '2027-01-13';
@@ -55,7 +54,8 @@ function addMarkedRecords(phone, child) {
 async function expectOnlyRecordsOf(phone, child, otherChild) {
   const otherPattern = new RegExp(otherChild.marker);
   for (const [tabName, texts] of Object.entries(getExpectedTexts(child.marker))) {
-    await pressAndAwaitRequests(phone, new RegExp(`^${tabName}`), 'tab');
+    await pressControl(new RegExp(`^${tabName}`), 'tab');
+    await waitUntilIdle(phone);
     for (const text of texts) expect(await screen.findAllByText(new RegExp(text))).not.toEqual([]);
     expect(screen.queryAllByText(otherPattern, { includeHiddenElements: true })).toEqual([]);
     expect(screen.queryAllByLabelText(otherPattern, { includeHiddenElements: true })).toEqual([]);
@@ -83,8 +83,9 @@ it.each([
     await renderApp(phone);
     await expectOnlyRecordsOf(phone, firstChild, secondChild);
 
-    await press(/^Switch profile/);
-    await pressAndAwaitRequests(phone, new RegExp(secondChild.name), 'radio');
+    await pressControl(/^Switch profile/);
+    await pressControl(new RegExp(secondChild.name), 'radio');
+    await waitUntilIdle(phone);
     await expectOnlyRecordsOf(phone, secondChild, firstChild);
   },
 );

@@ -4,15 +4,15 @@ import { LIBRUS_LOGINS } from '../../dev/journals/librus/testLogins';
 import { createFakeCloudServer } from '../fakes/fakeCloud';
 import { PICKER_INPUT_TEST_ID } from '../fakes/fakeComponents';
 import { installSchoolDayClock } from '../support/clock';
-import { pressForToast } from '../support/pressForToast';
 import {
   openLink,
   openTab,
-  press,
+  pressControl,
   renderApp,
   setIsOnline,
   syncApp,
   typeText,
+  waitForToast,
   waitUntilIdle,
 } from '../support/renderApp';
 import { createClassmates, signInClassMember } from '../support/sharingPhones';
@@ -27,11 +27,12 @@ async function openAgenda(phone: TestPhone) {
 }
 
 async function shareQuizInEditor(phone: TestPhone, toastText: string | RegExp = 'Event saved') {
-  await press('New event');
-  await press('Quiz', 'radio');
+  await pressControl('New event');
+  await pressControl('Quiz', 'radio');
   await typeText('Topic', 'Czasowniki');
-  await press('Share with class', 'switch');
-  await pressForToast('Save', toastText);
+  await pressControl('Share with class', 'switch');
+  await pressControl('Save');
+  await waitForToast(toastText);
   await waitUntilIdle(phone);
 }
 
@@ -45,11 +46,12 @@ it('Acceptance 6: a shared quiz appears on a classmate’s phone, which can only
   await openAgenda(reader.phone);
   await syncApp(reader.phone);
   expect(screen.getByText('Shared by Zofia K.')).toBeOnTheScreen();
-  await press(/Czasowniki/);
+  await pressControl(/Czasowniki/);
 
   await screen.findByRole('heading', { name: 'Quiz' });
   expect(screen.queryByRole('button', { name: /Delete|Edit|Stop sharing/ })).toBeNull();
-  await pressForToast(/Hide$/, 'Event hidden');
+  await pressControl(/Hide$/);
+  await waitForToast('Event hidden');
   await screen.findByRole('tab', { name: 'Undone' });
   expect(screen.queryByText('Czasowniki')).toBeNull();
 });
@@ -58,7 +60,7 @@ it('starts with sharing off, and names the audience and a parent author', async 
   const cloud = createFakeCloudServer().createBackend();
   await openAgenda((await signInClassMember(LIBRUS_LOGINS.parent, cloud)).phone);
 
-  await press('New event');
+  await pressControl('New event');
 
   expect(screen.getByRole('switch', { name: 'Share with class' })).not.toBeChecked();
   expect(screen.getByText(/^7B will see it from \S+ K\. \(parent\)$/)).toBeOnTheScreen();
@@ -80,19 +82,19 @@ it('says that an offline share will be sent later, and sends it on reconnect', a
 it('refuses to share an event over a year ahead, until sharing is turned off', async () => {
   const { author } = await createClassmates();
   await openAgenda(author.phone);
-  await press('New event');
+  await pressControl('New event');
   await typeText('Topic', 'Egzamin ósmoklasisty');
-  await press(/^Date/);
+  await pressControl(/^Date/);
   fireEvent.changeText(screen.getByTestId(PICKER_INPUT_TEST_ID), '2028-05-15');
-  await press(/^Confirm$/i);
+  await pressControl(/^Confirm$/i);
   expect(screen.getByText('15 May 2028')).toBeOnTheScreen();
 
-  await press('Share with class', 'switch');
+  await pressControl('Share with class', 'switch');
   expect(screen.getByText(/over a year ahead/)).toBeOnTheScreen();
-  await press('Save');
+  await pressControl('Save');
   expect(author.getEvents()).toEqual([]);
 
-  await press('Share with class', 'switch');
+  await pressControl('Share with class', 'switch');
   expect(screen.queryByText(/over a year ahead/)).toBeNull();
 });
 
@@ -123,12 +125,14 @@ it('restores a hidden author from Settings', async () => {
   const recordId = await author.saveQuiz();
   await renderApp(reader.phone);
   await openLink(reader.phone, { target: 'event', recordId });
-  await pressForToast(/Hide everything from Zofia K\./, /^Hid everything/);
+  await pressControl(/Hide everything from Zofia K\./);
+  await waitForToast(/^Hid everything/);
   expect(reader.getEvents()).toEqual([]);
 
   await openLink(reader.phone, { target: 'settings' });
-  await press(/Hidden events/);
-  await pressForToast('Restore: Zofia K.', 'Restored');
+  await pressControl(/Hidden events/);
+  await pressControl('Restore: Zofia K.');
+  await waitForToast('Restored');
 
   expect(screen.getByText('Nothing hidden')).toBeOnTheScreen();
   expect(reader.getEvents()).toHaveLength(1);
@@ -140,8 +144,9 @@ it('deletes the shared data from Settings and reports the count', async () => {
   await renderApp(author.phone);
   await openLink(author.phone, { target: 'settings' });
 
-  await press(/Delete my shared data/);
-  await pressForToast('Delete', 'Deleted 1 shared event.');
+  await pressControl(/Delete my shared data/);
+  await pressControl('Delete');
+  await waitForToast('Deleted 1 shared event.');
 
   expect(getPublished()).toEqual([]);
 });

@@ -6,16 +6,34 @@ import { formatDeepLink, type DeepLink } from '../../src/domain/deepLink';
 import { fakeComponents } from '../fakes/fakeComponents';
 import type { TestPhone } from './testPhone';
 
-/** The mocked native animation ends after 16 ms, and the navigators update 32 ms after that. */
-const TRANSITION_DURATION_MS = 60;
+const FRAME_DURATION_MS = 16;
 
+/** The mocked native animation takes one frame, the navigators two more, and the render one. */
+const TRANSITION_FRAME_COUNT = 4;
+
+/**
+ * Lets timers and renders run. Each frame is its own timer, so a slow render delays the rest of the
+ * wait instead of using it up. `waitFor` accepts updates from toasts and requests at any moment,
+ * while an async `act` warns about those that arrive as it exits.
+ */
 export async function waitForTransition() {
-  await act(() => delay(TRANSITION_DURATION_MS));
+  await waitFor(async () => {
+    for (let frame = 0; frame < TRANSITION_FRAME_COUNT; frame += 1) await delay(FRAME_DURATION_MS);
+  });
 }
 
-/** Resolves when no sync, on-demand load or other request of the phone is running. */
+/** Resolves when no request of the phone is running, and the last one's render has started none. */
 export async function waitUntilIdle({ services: { queryClient } }: TestPhone) {
-  await waitFor(() => expect(queryClient.isFetching() + queryClient.isMutating()).toBe(0));
+  const countRequests = () => queryClient.isFetching() + queryClient.isMutating();
+  do {
+    await waitFor(() => expect(countRequests()).toBe(0));
+    await waitForTransition();
+  } while (countRequests() > 0);
+}
+
+/** Rejects unless a toast with `text` appears. */
+export async function waitForToast(text: string | RegExp) {
+  await screen.findAllByText(text);
   await waitForTransition();
 }
 
@@ -29,14 +47,13 @@ export async function renderApp(phone: TestPhone) {
 }
 
 /** Presses the element with that role and accessible name, once it appears. */
-export async function press(name: string | RegExp, role = 'button') {
-  const element = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(element));
+export async function pressControl(name: string | RegExp, role = 'button') {
+  fireEvent.press(await screen.findByRole(role, { name }));
   await waitForTransition();
 }
 
 export function openTab(name: 'Home' | 'Timetable' | 'Grades' | 'Agenda' | 'Messages') {
-  return press(new RegExp(`^${name}`), 'tab');
+  return pressControl(new RegExp(`^${name}`), 'tab');
 }
 
 export async function typeText(label: string | RegExp, text: string) {
@@ -45,7 +62,7 @@ export async function typeText(label: string | RegExp, text: string) {
 }
 
 export async function openLink(phone: TestPhone, link: DeepLink) {
-  await act(async () => phone.device.links.receiveUrl(formatDeepLink(link)));
+  act(() => phone.device.links.receiveUrl(formatDeepLink(link)));
   await waitForTransition();
 }
 

@@ -2,8 +2,13 @@ import { screen } from '@testing-library/react-native';
 
 import { LIBRUS_LOGINS } from '../../../dev/journals/librus/testLogins';
 import { installSchoolDayClock } from '../../../test/support/clock';
-import { pressForToast } from '../../../test/support/pressForToast';
-import { openLink, press, renderApp, syncApp } from '../../../test/support/renderApp';
+import {
+  openLink,
+  pressControl,
+  renderApp,
+  syncApp,
+  waitForToast,
+} from '../../../test/support/renderApp';
 import { createTestPhone } from '../../../test/support/testPhone';
 
 installSchoolDayClock();
@@ -22,7 +27,7 @@ it('marks a new absence until the user leaves the screen', async () => {
   student.setAttendance({ date: '2027-01-13', slot: 1 }, 'absent');
   await syncApp(phone);
   expect(screen.getByLabelText(/Absent, Lesson 1, New$/)).toBeOnTheScreen();
-  await press('Back');
+  await pressControl('Back');
   await openLink(phone, { target: 'attendance' });
 
   expect(screen.queryByLabelText(/Absent, Lesson 1, New$/)).toBeNull();
@@ -36,8 +41,8 @@ it('words a subject past the 50% limit as a risk, and opens its absences', async
     .forEach((entry) => student.setAttendance(entry, 'excused'));
   await syncApp(phone);
 
-  await press('By subject', 'tab');
-  await press('Geografia, 0%, Past the 50% limit: risk of not being classified');
+  await pressControl('By subject', 'tab');
+  await pressControl('Geografia, 0%, Past the 50% limit: risk of not being classified');
 
   expect(screen.getByRole('heading', { name: 'Geografia' })).toBeOnTheScreen();
   expect(screen.getAllByLabelText(/December, Excused, Lesson \d/)).not.toEqual([]);
@@ -48,9 +53,10 @@ it('sends the form tutor a Polish request with the dates, from the English app',
   student.setAttendance({ date: '2027-01-13', slot: 1 }, 'absent');
   await syncApp(phone);
 
-  await press('Ask to excuse, Today');
+  await pressControl('Ask to excuse, Today');
   await screen.findByDisplayValue(/Usprawiedliwienie nieobecności/);
-  await pressForToast('Send', /Message sent/);
+  await pressControl('Send');
+  await waitForToast(/Message sent/);
   await syncApp(phone);
 
   const tutorLastName = phone.getProfile(profileId).formTutorName.split(' ').at(-1);
@@ -65,8 +71,8 @@ it('sends the form tutor a Polish request with the dates, from the English app',
 it('shows a dash for a term without entries', async () => {
   await openAttendance(LIBRUS_LOGINS.student);
 
-  await press('Period, School year');
-  await press('Term 2', 'radio');
+  await pressControl('Period, School year');
+  await pressControl('Term 2', 'radio');
 
   expect(screen.getByText('—')).toBeOnTheScreen();
   expect(screen.getByText('No attendance yet')).toBeOnTheScreen();
@@ -74,11 +80,11 @@ it('shows a dash for a term without entries', async () => {
 
 it('opens a subject in the period of its row', async () => {
   await openAttendance(LIBRUS_LOGINS.student);
-  await press('Period, School year');
-  await press('Term 1', 'radio');
-  await press('By subject', 'tab');
+  await pressControl('Period, School year');
+  await pressControl('Term 1', 'radio');
+  await pressControl('By subject', 'tab');
 
-  await press(/^Geografia, /);
+  await pressControl(/^Geografia, /);
 
   expect(screen.getByRole('heading', { name: 'Geografia' })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Period, Term 1' })).toBeOnTheScreen();

@@ -1,11 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { installSchoolDayClock } from '../../../test/support/clock';
-import {
-  openMessagesTab,
-  pressAndAwaitRequests,
-  writeMessage,
-} from '../../../test/support/messageSteps';
+import { writeMessage } from '../../../test/support/messageSteps';
 import {
   addFault,
   clearFaults,
@@ -16,7 +12,8 @@ import {
 } from '../../../test/support/mailboxSystems';
 import {
   openLink,
-  press,
+  openTab,
+  pressControl,
   renderApp,
   typeText,
   waitUntilIdle,
@@ -41,8 +38,9 @@ describe.each(MAILBOX_SYSTEMS)('Compose on $name', (system) => {
     fireEvent.press(sendButton);
     fireEvent.press(sendButton);
     await screen.findByText('Message sent');
-    await pressAndAwaitRequests(phone, 'Sent', 'tab');
-    await press(/Pytanie o ćwiczenia/);
+    await pressControl('Sent', 'tab');
+    await waitUntilIdle(phone);
+    await pressControl(/Pytanie o ćwiczenia/);
     await waitUntilIdle(phone);
 
     expect(screen.getByText(TEXT)).toBeOnTheScreen();
@@ -54,9 +52,10 @@ describe.each(MAILBOX_SYSTEMS)('Compose on $name', (system) => {
   it('addresses a reply to the sender', async () => {
     const { phone, student, messageId } = await openApp(system);
     await openLink(phone, { target: 'message', recordId: messageId });
-    await press('Reply');
+    await pressControl('Reply');
     await typeText('Message', TEXT);
-    await pressAndAwaitRequests(phone, 'Send');
+    await pressControl('Send');
+    await waitUntilIdle(phone);
 
     expect(student.getSentMessages()).toEqual([
       {
@@ -86,7 +85,7 @@ describe.each(MAILBOX_SYSTEMS)('Compose on $name', (system) => {
 it('closes a reply that was reopened during its request, once it is sent', async () => {
   const { phone, messageId } = await openApp();
   await openLink(phone, { target: 'message', recordId: messageId });
-  await press('Reply');
+  await pressControl('Reply');
   await typeText('Message', TEXT);
   const { sendRequest } = phone.journals;
   let resumeRequests;
@@ -94,9 +93,9 @@ it('closes a reply that was reopened during its request, once it is sent', async
   jest
     .spyOn(phone.journals, 'sendRequest')
     .mockImplementation((...parameters) => networkDelay.then(() => sendRequest(...parameters)));
-  await press('Send');
-  await press('Close');
-  await press('Reply');
+  await pressControl('Send');
+  await pressControl('Close');
+  await pressControl('Reply');
 
   resumeRequests();
   await screen.findByText('Message sent');
@@ -107,9 +106,10 @@ it('closes a reply that was reopened during its request, once it is sent', async
 
 it('names each missing field', async () => {
   const { phone } = await openApp();
-  await openMessagesTab(phone);
-  await press('New message');
-  await press('Send');
+  await openTab('Messages');
+  await waitUntilIdle(phone);
+  await pressControl('New message');
+  await pressControl('Send');
 
   expect(screen.getByText('Choose at least one recipient.')).toBeOnTheScreen();
   expect(screen.getByText('Enter a subject.')).toBeOnTheScreen();
@@ -119,7 +119,7 @@ it('names each missing field', async () => {
 it('prefills a forward with the text, and says that attachments are left out', async () => {
   const { phone, messageId } = await openApp();
   await openLink(phone, { target: 'message', recordId: messageId });
-  await press('Forward');
+  await pressControl('Forward');
 
   expect(screen.getByLabelText('Subject')).toHaveDisplayValue('Fwd: Próba chóru');
   expect(screen.getByLabelText('Message')).toHaveDisplayValue(/Żółkiewska[\s\S]*nuty i śpiewnik/);
@@ -133,9 +133,10 @@ it('restores a draft from the Messages tab after a restart', async () => {
   view.unmount();
   const restartedPhone = await phone.restart();
   await renderApp(restartedPhone);
-  await openMessagesTab(restartedPhone);
-  await press('Drafts · 1', 'tab');
-  await press(new RegExp(tutor.name));
+  await openTab('Messages');
+  await waitUntilIdle(restartedPhone);
+  await pressControl('Drafts · 1', 'tab');
+  await pressControl(new RegExp(tutor.name));
 
   expect(screen.getByLabelText('Message')).toHaveDisplayValue(TEXT);
 });
@@ -143,8 +144,8 @@ it('restores a draft from the Messages tab after a restart', async () => {
 it('discards a draft after a confirmation', async () => {
   const { phone, tutor } = await openApp();
   await writeMessage(phone, tutor.name, 'Szkic', TEXT);
-  await press('Discard draft');
-  await press('Discard');
+  await pressControl('Discard draft');
+  await pressControl('Discard');
 
   expect(await screen.findByRole('tab', { name: 'Sent' })).toBeOnTheScreen();
   expect(screen.queryByRole('tab', { name: /^Drafts/ })).toBeNull();
@@ -155,7 +156,7 @@ it('asks before closing with text that is too large to save', async () => {
   await writeMessage(phone, tutor.name, 'Szkic', 'x'.repeat(MAX_DRAFTS_JSON_LENGTH));
   expect(screen.getByRole('alert')).toHaveTextContent(/too large to save/);
 
-  await press('Close');
+  await pressControl('Close');
   expect(screen.getByRole('button', { name: 'Keep editing' })).toBeOnTheScreen();
 });
 
@@ -163,14 +164,15 @@ it('warns before sending again after an unconfirmed attempt', async () => {
   const { phone, student, tutor } = await openApp();
   await writeMessage(phone, tutor.name, 'Zgoda', TEXT);
   addFault(phone, LIBRUS_MAILBOX.sendUrlPattern, { kind: 'droppedConnection' });
-  await press('Send');
+  await pressControl('Send');
   expect(await screen.findByText(/may already have been sent/)).toBeOnTheScreen();
 
   clearFaults(phone);
-  await press('Send');
+  await pressControl('Send');
   expect(await screen.findByText('Send it again?')).toBeOnTheScreen();
   expect(student.getSentMessages()).toEqual([]);
 
-  await pressAndAwaitRequests(phone, 'Send again');
+  await pressControl('Send again');
+  await waitUntilIdle(phone);
   expect(student.getSentMessages()).toHaveLength(1);
 });

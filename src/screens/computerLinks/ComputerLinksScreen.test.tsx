@@ -4,7 +4,7 @@ import { createFakeCloudServer } from '../../../test/fakes/fakeCloud';
 import { installSchoolDayClock } from '../../../test/support/clock';
 import {
   openLink,
-  press,
+  pressControl,
   renderApp,
   typeText,
   waitUntilIdle,
@@ -18,18 +18,18 @@ let cloud, browser, phone;
 async function openComputerLinks() {
   await renderApp(phone);
   await openLink(phone, { target: 'settings' });
-  await press(/^On your computer/);
+  await pressControl(/^On your computer/);
   await waitUntilIdle(phone);
 }
 
-async function pressAndWait(name, role?) {
-  await press(name, role);
+async function pressAndWaitUntilIdle(name, role?) {
+  await pressControl(name, role);
   await waitUntilIdle(phone);
 }
 
 async function submitCode(code) {
   await typeText('Code', code);
-  await pressAndWait('Link');
+  await pressAndWaitUntilIdle('Link');
 }
 
 installSchoolDayClock();
@@ -43,7 +43,7 @@ beforeEach(async () => {
 
 it('copies the address of the page', async () => {
   await openComputerLinks();
-  await press('Copy the page address');
+  await pressControl('Copy the page address');
   expect(phone.device.clipboard.text).toBe(cloud.browserPageUrl);
 });
 
@@ -85,14 +85,14 @@ describe('with a linked browser', () => {
 
   it('marks it as the user’s own computer', async () => {
     await openComputerLinks();
-    await pressAndWait('My own computer', 'switch');
+    await pressAndWaitUntilIdle('My own computer', 'switch');
     expect(screen.getByRole('switch', { name: 'My own computer' })).toBeChecked();
     expect(await cloud.listBrowserLinks()).toMatchObject([{ isOwnComputer: true }]);
   });
 
   it('unlinks it', async () => {
     await openComputerLinks();
-    await pressAndWait(`Unlink ${BROWSER_NAME}`);
+    await pressAndWaitUntilIdle(`Unlink ${BROWSER_NAME}`);
     expect(browser.isLinked()).toBe(false);
     expect(screen.queryByText(BROWSER_NAME)).toBeNull();
   });
@@ -100,7 +100,7 @@ describe('with a linked browser', () => {
   it('keeps it listed, with an error, when unlinking fails', async () => {
     cloud.setOnline(false);
     await openComputerLinks();
-    await pressAndWait(`Unlink ${BROWSER_NAME}`);
+    await pressAndWaitUntilIdle(`Unlink ${BROWSER_NAME}`);
     expect(await screen.findByText(/Couldn’t reach the server/)).toBeOnTheScreen();
     expect(screen.getByText(BROWSER_NAME)).toBeOnTheScreen();
   });

@@ -2,14 +2,14 @@ import { screen, within } from '@testing-library/react-native';
 
 import { LIBRUS_LOGINS } from '../../../dev/journals/librus/testLogins';
 import { installSchoolDayClock } from '../../../test/support/clock';
-import { openTab, press, renderApp } from '../../../test/support/renderApp';
+import { openTab, pressControl, renderApp } from '../../../test/support/renderApp';
 import { createTestPhone } from '../../../test/support/testPhone';
 
 installSchoolDayClock();
 
 async function openFamilyView() {
-  await press(/^Switch profile/);
-  await press('Family view');
+  await pressControl(/^Switch profile/);
+  await pressControl('Family view');
 }
 
 const getCard = (name: RegExp) => within(screen.getByRole('button', { name }));
@@ -41,7 +41,7 @@ it('switches the profile and returns to Home on a tap', async () => {
   await openTab('Agenda');
   await openFamilyView();
 
-  await press(/^Jan Kowalski/);
+  await pressControl(/^Jan Kowalski/);
 
   expect(await screen.findByRole('button', { name: /^Switch profile: Jan/ })).toBeOnTheScreen();
   expect(screen.getByRole('tab', { name: 'Home', selected: true })).toBeOnTheScreen();

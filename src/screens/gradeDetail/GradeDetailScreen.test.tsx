@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { installSchoolDayClock } from '../../../test/support/clock';
-import { openLink, press } from '../../../test/support/renderApp';
+import { openLink, pressControl } from '../../../test/support/renderApp';
 import { renderGrades } from '../../../test/support/renderGrades';
 
 installSchoolDayClock();
@@ -34,7 +34,7 @@ describe('Grade detail', () => {
       { id: 'retake', value: '5-', retakeOfId: 'first' },
     ]);
     await openLink(phone, { target: 'grade', recordId: 'retake' });
-    await press(/^Sprawdzian, 2,/);
+    await pressControl(/^Sprawdzian, 2,/);
     expect(await screen.findByLabelText('Without it: 4.75')).toBeOnTheScreen();
   });
 

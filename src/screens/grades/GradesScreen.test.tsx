@@ -2,7 +2,7 @@ import { screen, within } from '@testing-library/react-native';
 
 import { LIBRUS_LOGINS } from '../../../dev/journals/librus/testLogins';
 import { installSchoolDayClock } from '../../../test/support/clock';
-import { press, syncApp } from '../../../test/support/renderApp';
+import { pressControl, syncApp } from '../../../test/support/renderApp';
 import { renderGrades } from '../../../test/support/renderGrades';
 
 installSchoolDayClock();
@@ -50,7 +50,7 @@ describe('Grades', () => {
     expect(screen.getByRole('tab', { name: 'Year' })).toBeSelected();
     expectSubjectTexts('Biologia', ['Proposed 5', 'Final celujący']);
 
-    await press('Term 1', 'tab');
+    await pressControl('Term 1', 'tab');
     expect(screen.getByLabelText('Overall average: 4.50')).toBeOnTheScreen();
     expectSubjectTexts('Fizyka', ['Final nł']);
     expect(screen.getByRole('heading', { name: 'Behaviour' })).toBeOnTheScreen();
@@ -58,9 +58,9 @@ describe('Grades', () => {
 
   it('leads from an empty term back to the year', async () => {
     await renderGrades([{ value: '5' }]);
-    await press('Term 2', 'tab');
+    await pressControl('Term 2', 'tab');
     expect(screen.getByText('No grades yet')).toBeOnTheScreen();
-    await press('Show the whole year');
+    await pressControl('Show the whole year');
     expectSubjectTexts('Matematyka', ['5.00']);
   });
 
@@ -71,11 +71,11 @@ describe('Grades', () => {
     ]);
     expectSubjectTexts('Matematyka', ['—']);
 
-    await press('Show unweighted averages');
+    await pressControl('Show unweighted averages');
     expect(screen.getByLabelText('Overall average: 3.50')).toBeOnTheScreen();
     expect(screen.getByText('Unweighted')).toBeOnTheScreen();
 
-    await press('Unweighted averages', 'switch');
+    await pressControl('Unweighted averages', 'switch');
     expectSubjectTexts('Matematyka', ['—']);
   });
 
@@ -84,10 +84,10 @@ describe('Grades', () => {
     expect(screen.getByText(/counts a plus as \+0\.33 and a minus as −0\.33/)).toBeOnTheScreen();
     expectSubjectTexts('Matematyka', ['4.50']);
 
-    await press('Use the school’s values');
-    await press(/^Matematyka, average 4\.33/);
+    await pressControl('Use the school’s values');
+    await pressControl(/^Matematyka, average 4\.33/);
     expect(screen.getByLabelText('Average: 4.33')).toBeOnTheScreen();
-    await press('Simulate');
+    await pressControl('Simulate');
     expect(screen.getByLabelText('Simulated: 4.33')).toBeOnTheScreen();
     expect(screen.getByText('School’s plus and minus')).toBeOnTheScreen();
   });
@@ -106,8 +106,8 @@ describe('Grades', () => {
   it('opens the stored grades of an earlier school year', async () => {
     await renderGrades([{ value: '3', schoolYear: 2025, date: '2026-03-02' }, { value: '5' }]);
     expectSubjectTexts('Matematyka', ['5.00']);
-    await press('2025/26', 'radio');
-    await press(/^Matematyka, average 3\.00/);
+    await pressControl('2025/26', 'radio');
+    await pressControl(/^Matematyka, average 3\.00/);
     expect(screen.getByRole('button', { name: /^Sprawdzian, 3, weight 1/ })).toBeOnTheScreen();
   });
 
@@ -119,9 +119,9 @@ describe('Grades', () => {
     student.changeGrade(gradeId, '6');
     await syncApp(phone);
 
-    await press('Astronomia, average 6.00, 1 new, grades 6');
+    await pressControl('Astronomia, average 6.00, 1 new, grades 6');
     expect(screen.getByRole('button', { name: /^Praca na lekcji, 6, .*New$/ })).toBeOnTheScreen();
-    await press('Back');
+    await pressControl('Back');
     expect(
       await screen.findByRole('button', { name: 'Astronomia, average 6.00, grades 6' }),
     ).toBeOnTheScreen();
@@ -134,7 +134,7 @@ describe('Subject grades', () => {
       { id: 'first', value: '2', date: '2026-12-01' },
       { value: '5-', retakeOfId: 'first', date: '2026-12-08' },
     ]);
-    await press(/^Matematyka, average 3\.38/);
+    await pressControl(/^Matematyka, average 3\.38/);
     expect(screen.getAllByRole('button', { name: /^Sprawdzian/ })).toHaveLength(1);
     expect(
       screen.getByRole('button', {

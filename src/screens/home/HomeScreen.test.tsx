@@ -4,7 +4,12 @@ import type { TestLogin } from '../../../dev/journals/fakeJournal';
 import { LIBRUS_LOGINS } from '../../../dev/journals/librus/testLogins';
 import { VULCAN_LOGINS } from '../../../dev/journals/vulcan/testLogins';
 import { installSchoolDayClock, setClock } from '../../../test/support/clock';
-import { press, renderApp, setIsOnline, waitUntilIdle } from '../../../test/support/renderApp';
+import {
+  pressControl,
+  renderApp,
+  setIsOnline,
+  waitUntilIdle,
+} from '../../../test/support/renderApp';
 import { createTestPhone } from '../../../test/support/testPhone';
 import * as listRowModule from '../../components/lists/ListRow';
 
@@ -43,7 +48,7 @@ describe('renders of lesson, grade and event rows', () => {
     const { phone, getRenderedTitles } = await openHomeWithRenderLog();
 
     setClock('2027-01-13 10:24');
-    await press('Sync now');
+    await pressControl('Sync now');
     await screen.findByText('Today, 10:24');
     await waitUntilIdle(phone);
 
@@ -56,7 +61,7 @@ it('lists the lessons that have started only on request', async () => {
   const firstLesson = { name: /^Język angielski, Wednesday, Lesson 1/ };
   expect(screen.queryByRole('button', firstLesson)).toBeNull();
 
-  await press('Show the whole day');
+  await pressControl('Show the whole day');
 
   expect(screen.getByRole('button', firstLesson)).toBeOnTheScreen();
 });

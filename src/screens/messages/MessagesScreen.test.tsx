@@ -10,9 +10,9 @@ import {
   LIBRUS_MAILBOX,
   VULCAN_MAILBOX,
 } from '../../../test/support/mailboxSystems';
-import { openMessagesTab, pressAndAwaitRequests } from '../../../test/support/messageSteps';
 import {
-  press,
+  openTab,
+  pressControl,
   renderApp,
   setIsOnline,
   typeText,
@@ -23,7 +23,8 @@ import { createTestPhone } from '../../../test/support/testPhone';
 async function openInbox(system, overrides = {}) {
   const setup = await createMailboxPhone(system, overrides);
   await renderApp(setup.phone);
-  await openMessagesTab(setup.phone);
+  await openTab('Messages');
+  await waitUntilIdle(setup.phone);
   return setup;
 }
 
@@ -43,11 +44,13 @@ it('offers Retry below the list when an older page fails', async () => {
   const { phone, profileId } = await createMailboxPhone(LIBRUS_MAILBOX);
   addFault(phone, /page=2/, { kind: 'droppedConnection' });
   await renderApp(phone);
-  await openMessagesTab(phone);
+  await openTab('Messages');
+  await waitUntilIdle(phone);
   expect(await screen.findByText('Couldn’t load older messages.')).toBeOnTheScreen();
 
   clearFaults(phone);
-  await pressAndAwaitRequests(phone, 'Retry');
+  await pressControl('Retry');
+  await waitUntilIdle(phone);
   expect(phone.getRecords(profileId, 'inbox').length).toBeGreaterThan(50);
   expect(screen.queryByText('Couldn’t load older messages.')).toBeNull();
 });
@@ -60,7 +63,8 @@ it('lists older VULCAN messages when the last 120 days have none', async () => {
   expect(phone.getRecords(profileId, 'inbox')).toEqual([]);
 
   await renderApp(phone);
-  await openMessagesTab(phone);
+  await openTab('Messages');
+  await waitUntilIdle(phone);
 
   expect(await screen.findByRole('button', { name: /Próba chóru/ })).toBeOnTheScreen();
 });
@@ -69,7 +73,8 @@ it('says that there are no messages when no page has one', async () => {
   const phone = await createTestPhone();
   await phone.signIn(LIBRUS_LOGINS.empty);
   await renderApp(phone);
-  await openMessagesTab(phone);
+  await openTab('Messages');
+  await waitUntilIdle(phone);
 
   expect(await screen.findByText('No messages')).toBeOnTheScreen();
 });
@@ -78,7 +83,8 @@ it('shows the paid-tier state without a compose button on a free eduVULCAN accou
   const phone = await createTestPhone();
   await phone.signIn(VULCAN_LOGINS.freeParent);
   await renderApp(phone);
-  await openMessagesTab(phone);
+  await openTab('Messages');
+  await waitUntilIdle(phone);
 
   expect(screen.getByRole('button', { name: 'Open the website' })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'New message' })).toBeNull();
@@ -88,7 +94,7 @@ it('shows the preview of an unopened LIBRUS message offline, and the body once o
   const html = `${'Długi wstęp. '.repeat(30)}Koniec wiadomości.`;
   const { phone } = await openInbox(LIBRUS_MAILBOX, { html });
   await setIsOnline(phone, false);
-  await press(/Próba chóru/);
+  await pressControl(/Próba chóru/);
   expect(await screen.findByText(/This is only a preview\. Connect/)).toBeOnTheScreen();
 
   await setIsOnline(phone, true);
@@ -102,8 +108,8 @@ it('shows a whole VULCAN message offline, with a tappable link and no script', a
     'A&nbsp;B<br><a href="https://example.com/a">Ankieta</a><script>alert(1)</script><img src="https://example.com/i.png">';
   const { phone } = await openInbox(VULCAN_MAILBOX, { html });
   await setIsOnline(phone, false);
-  await press(/Próba chóru/);
-  await press('Ankieta', 'link');
+  await pressControl(/Próba chóru/);
+  await pressControl('Ankieta', 'link');
 
   expect(phone.device.links.openedUrls).toEqual(['https://example.com/a']);
   expect(screen.queryByText(/alert|only a preview/)).toBeNull();
@@ -111,7 +117,7 @@ it('shows a whole VULCAN message offline, with a tappable link and no script', a
 
 it('offers no reply to a message that forbids one', async () => {
   await openInbox(LIBRUS_MAILBOX);
-  await press(/Opłata za obiady/);
+  await pressControl(/Opłata za obiady/);
 
   expect(await screen.findByRole('button', { name: 'Forward' })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Reply' })).toBeNull();

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { LIBRUS_LOGINS } from '../../../dev/journals/librus/testLogins';
 import { installSchoolDayClock } from '../../../test/support/clock';
-import { openLink, press, renderApp, syncApp } from '../../../test/support/renderApp';
+import { openLink, pressControl, renderApp, syncApp } from '../../../test/support/renderApp';
 import { createTestPhone } from '../../../test/support/testPhone';
 
 installSchoolDayClock();
@@ -22,13 +22,13 @@ it('counts a new comment until the user has read it', async () => {
   expect(screen.getByRole('button', { name: 'What’s new' })).toHaveTextContent(/1 new/);
   expect(screen.getByRole('button', { name: 'Comments' })).toHaveTextContent(/1 new/);
 
-  await press('Comments');
+  await pressControl('Comments');
   expect(screen.getByText('Pomoc w sali.')).toBeOnTheScreen();
   expect(
     screen.getByText(`${phone.getProfile(profileId).formTutorName} · today`),
   ).toBeOnTheScreen();
   expect(screen.getByText('New')).toBeOnTheScreen();
-  await press('Back');
+  await pressControl('Back');
 
   expect(screen.queryByText('1 new')).toBeNull();
 });
@@ -36,7 +36,7 @@ it('counts a new comment until the user has read it', async () => {
 it('opens the announcements', async () => {
   const { phone, profileId } = await openMore();
 
-  await press(/Announcements/);
+  await pressControl(/Announcements/);
 
   const { title } = phone.getRecords(profileId, 'announcements').at(-1);
   expect(screen.getByRole('heading', { name: title })).toBeOnTheScreen();
@@ -46,20 +46,20 @@ it('says that a journal without attendance does not offer it', async () => {
   await openMore(LIBRUS_LOGINS.preschool);
 
   expect(screen.getByRole('button', { name: 'Attendance' })).toHaveTextContent(/Not available/);
-  await press('Attendance');
+  await pressControl('Attendance');
 
   expect(screen.getByText('Not available for this e-journal')).toBeOnTheScreen();
 });
 
 it('shares the calendar file on a second attempt after reporting a failure', async () => {
   const { phone } = await openMore();
-  await press(/Export to calendar/);
+  await pressControl(/Export to calendar/);
   phone.device.files.shouldFailWrites = true;
-  await press('Share the file');
+  await pressControl('Share the file');
   expect(await screen.findByRole('alert')).toHaveTextContent(/Couldn’t share the file/);
 
   phone.device.files.shouldFailWrites = false;
-  await press('Share the file');
+  await pressControl('Share the file');
 
   expect(phone.device.files.sharedFiles).toMatchObject([
     { fileName: 'Kajet - Zofia Kowalska.ics', mimeType: 'text/calendar' },
@@ -69,10 +69,10 @@ it('shares the calendar file on a second attempt after reporting a failure', asy
 it('leads through About to the terms of the font', async () => {
   const { phone } = await openMore();
 
-  await press(/About/);
+  await pressControl(/About/);
   expect(screen.getByText(`Version ${phone.device.environment.version}`)).toBeOnTheScreen();
-  await press(/Open-source licences/);
-  await press(/^Figtree/);
+  await pressControl(/Open-source licences/);
+  await pressControl(/^Figtree/);
 
   expect(screen.getByText(/SIL Open Font License/)).toBeOnTheScreen();
 });

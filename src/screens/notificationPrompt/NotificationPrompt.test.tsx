@@ -4,7 +4,7 @@ import { LIBRUS_LOGINS } from '../../../dev/journals/librus/testLogins';
 import { installSchoolDayClock } from '../../../test/support/clock';
 import {
   openLink,
-  press,
+  pressControl,
   renderApp,
   syncApp,
   waitUntilIdle,
@@ -29,7 +29,7 @@ describe('the permission prompt', () => {
     expect(queryPrompt()).toBeOnTheScreen();
     expect(notifications.permissionRequestCount).toBe(0);
 
-    await press('Turn on notifications');
+    await pressControl('Turn on notifications');
     await waitUntilIdle(phone);
     expect(notifications.permission).toBe('granted');
     expect(queryPrompt()).toBeNull();
@@ -39,7 +39,7 @@ describe('the permission prompt', () => {
     const { phone } = await createSyncedPhone();
     phone.device.notifications.permission = 'undetermined';
     const view = await renderApp(phone);
-    await press('Not now');
+    await pressControl('Not now');
     view.unmount();
 
     await renderApp(await phone.restart());
@@ -53,14 +53,14 @@ describe('What to notify', () => {
   async function openNotificationSettings(phone) {
     await renderApp(phone);
     await openLink(phone, { target: 'settings' });
-    await press(/^What to notify/);
+    await pressControl(/^What to notify/);
     await waitUntilIdle(phone);
   }
 
   it('stops the notifications of one kind', async () => {
     const { phone, zofia } = await createSyncedPhone();
     await openNotificationSettings(phone);
-    await press('Grades', 'switch');
+    await pressControl('Grades', 'switch');
 
     zofia.addGrade({ subject: 'Matematyka', value: '5' });
     zofia.addMessage({ subject: 'Wycieczka', html: 'Zbiórka o 8:00' });
@@ -74,7 +74,7 @@ describe('What to notify', () => {
     const { phone } = await createSyncedPhone();
     phone.device.notifications.permission = 'denied';
     await openNotificationSettings(phone);
-    await press('Open system settings');
+    await pressControl('Open system settings');
     expect(phone.device.links.settingsOpenCount).toBe(1);
   });
 });

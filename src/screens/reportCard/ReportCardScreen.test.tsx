@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { installSchoolDayClock } from '../../../test/support/clock';
-import { press, typeText } from '../../../test/support/renderApp';
+import { pressControl, typeText } from '../../../test/support/renderApp';
 import { renderGrades } from '../../../test/support/renderGrades';
 
 installSchoolDayClock();
@@ -10,7 +10,7 @@ const BEHAVIOUR = { value: 'bardzo dobre', scale: 'behaviour', kind: 'final' };
 
 async function openReportCard(grades) {
   await renderGrades(grades);
-  await press('Report-card forecast');
+  await pressControl('Report-card forecast');
 }
 
 /** Twelve final grades of 4 and 5 whose sum is `total`. */
@@ -59,7 +59,7 @@ describe('Report card', () => {
     expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
 
     await typeText('Lowest average for a 5', '4,5');
-    await press('Save');
+    await pressControl('Save');
     expectRow('Matematyka, 5, Estimate from the average 4.50');
   });
 });

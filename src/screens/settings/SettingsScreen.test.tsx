@@ -4,13 +4,13 @@ import { Appearance, AppState } from 'react-native';
 import { LIBRUS_LOGINS } from '../../../dev/journals/librus/testLogins';
 import { PICKER_INPUT_TEST_ID } from '../../../test/fakes/fakeComponents';
 import { installSchoolDayClock, setClock } from '../../../test/support/clock';
-import { pressForToast } from '../../../test/support/pressForToast';
 import {
   openLink,
-  press,
+  pressControl,
   renderApp,
   syncApp,
   typeText,
+  waitForToast,
   waitForTransition,
   waitUntilIdle,
 } from '../../../test/support/renderApp';
@@ -35,9 +35,9 @@ async function readSettingsAfterRestart(phone) {
 }
 
 async function pickTime(fieldName, time) {
-  await press(fieldName);
+  await pressControl(fieldName);
   fireEvent.changeText(screen.getByTestId(PICKER_INPUT_TEST_ID), time);
-  await press(/^confirm$/i);
+  await pressControl(/^confirm$/i);
 }
 
 async function receiveGrade(phone) {
@@ -59,10 +59,10 @@ it('applies and stores the theme and the language', async () => {
   const phone = await openSettings();
   const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
 
-  await press(/Theme/);
-  await press('Dark', 'radio');
-  await press(/Language/);
-  await press('Polski', 'radio');
+  await pressControl(/Theme/);
+  await pressControl('Dark', 'radio');
+  await pressControl(/Language/);
+  await pressControl('Polski', 'radio');
 
   expect(setColorScheme).toHaveBeenLastCalledWith('dark');
   expect(screen.getByRole('heading', { name: 'Ustawienia' })).toBeOnTheScreen();
@@ -72,8 +72,8 @@ it('applies and stores the theme and the language', async () => {
 it('applies and stores the sync interval', async () => {
   const phone = await openSettings();
 
-  await press(/Every hour/);
-  await press('Every 2 hours', 'radio');
+  await pressControl(/Every hour/);
+  await pressControl('Every 2 hours', 'radio');
 
   expect(phone.device.backgroundScheduler.intervalMinutes).toBe(120);
   expect(await readSettingsAfterRestart(phone)).toMatchObject({ syncMinutes: 120 });
@@ -81,13 +81,13 @@ it('applies and stores the sync interval', async () => {
 
 it('silences notifications between the picked times until the switch is off', async () => {
   const phone = await openSettings();
-  await press(/From – to/);
+  await pressControl(/From – to/);
   await pickTime('From, 22:00', '00:01');
   await pickTime('To, 07:00', '23:59');
-  await press('Done');
+  await pressControl('Done');
   expect(await receiveGrade(phone)).toMatchObject({ silent: true });
 
-  await press('Night silence', 'switch');
+  await pressControl('Night silence', 'switch');
 
   expect(await receiveGrade(phone)).toMatchObject({ silent: false });
   expect(await readSettingsAfterRestart(phone)).toMatchObject({
@@ -99,7 +99,7 @@ it('silences notifications between the picked times until the switch is off', as
 
 it('reports a failed save of a night silence time inside the sheet', async () => {
   const phone = await openSettings();
-  await press(/From – to/);
+  await pressControl(/From – to/);
   phone.device.keyValueStorage.failWritesAfter(0);
 
   await pickTime('To, 07:00', '06:00');
@@ -110,7 +110,7 @@ it('reports a failed save of a night silence time inside the sheet', async () =>
 
 it('refuses equal night silence times', async () => {
   const phone = await openSettings();
-  await press(/From – to/);
+  await pressControl(/From – to/);
 
   await pickTime('To, 07:00', '22:00');
 
@@ -121,7 +121,7 @@ it('refuses equal night silence times', async () => {
 it('pops up only the own lucky number after a restart', async () => {
   const phone = await openSettings();
 
-  await press('Only my number', 'switch');
+  await pressControl('Only my number', 'switch');
   screen.unmount();
   const restartedPhone = await phone.restart();
 
@@ -132,7 +132,7 @@ it('pops up only the own lucky number after a restart', async () => {
 it('pops up no lucky number after the switch is off and the app restarts', async () => {
   const phone = await openSettings();
 
-  await press('Lucky number pop-up', 'switch');
+  await pressControl('Lucky number pop-up', 'switch');
   screen.unmount();
 
   expect(await receiveLuckyNumber(await phone.restart(), '2027-01-18', 0)).toEqual([]);
@@ -142,8 +142,8 @@ it('redraws the widget for the chosen profile, and stores the choice', async () 
   const phone = await openSettings({ login: LIBRUS_LOGINS.konto });
   const { redrawCount } = phone.device.widgetHost;
 
-  await press(/Widget profile/);
-  await press(/Jan Kowalski/, 'radio');
+  await pressControl(/Widget profile/);
+  await pressControl(/Jan Kowalski/, 'radio');
 
   const { widgetProfileId } = await readSettingsAfterRestart(phone);
   expect(phone.getProfile(widgetProfileId).studentName).toBe('Jan Kowalski');
@@ -161,7 +161,7 @@ it('shows the denied-permission hint until the user returns with the permission'
   const phone = await openSettings({
     prepareDevice: (device) => (device.notifications.permission = 'denied'),
   });
-  await press('Open system settings');
+  await pressControl('Open system settings');
   expect(phone.device.links.settingsOpenCount).toBe(1);
 
   phone.device.notifications.permission = 'granted';
@@ -175,10 +175,11 @@ it('shows the denied-permission hint until the user returns with the permission'
 it('reports a failed save, and stores the setting on Retry', async () => {
   const phone = await openSettings();
   phone.device.keyValueStorage.failWritesAfter(0);
-  await pressForToast('Night silence', /Couldn’t save the setting/, 'switch');
+  await pressControl('Night silence', 'switch');
+  await waitForToast(/Couldn’t save the setting/);
 
   phone.device.keyValueStorage.restoreWrites();
-  await press('Retry');
+  await pressControl('Retry');
 
   expect(await readSettingsAfterRestart(phone)).toMatchObject({ nightSilence: false });
 });
@@ -186,7 +187,7 @@ it('reports a failed save, and stores the setting on Retry', async () => {
 describe('bell offset', () => {
   async function openBellOffset() {
     const phone = await openSettings();
-    await press(/Bell offset/);
+    await pressControl(/Bell offset/);
     return phone;
   }
 
@@ -194,7 +195,7 @@ describe('bell offset', () => {
     const phone = await openBellOffset();
 
     await typeText('Offset in seconds', ' −12 ');
-    await press('One second later');
+    await pressControl('One second later');
     fireEvent.press(screen.getByRole('button', { name: 'Save' }));
     await waitFor(() =>
       expect(screen.queryByText('Set it at school', { includeHiddenElements: true })).toBeNull(),
@@ -209,7 +210,7 @@ describe('bell offset', () => {
     const phone = await openBellOffset();
 
     await typeText('Offset in seconds', '301');
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/whole number from −300 to 300/);
     expect(phone.store.getState().settings.bellOffsetSec).toBe(0);
@@ -218,7 +219,7 @@ describe('bell offset', () => {
   it('is not measured in the middle of a lesson', async () => {
     await openBellOffset();
 
-    await press('The bell is ringing now');
+    await pressControl('The bell is ringing now');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/offset is unchanged/);
   });
@@ -227,7 +228,8 @@ describe('bell offset', () => {
     setClock('2027-01-13 08:45:17');
     const phone = await openBellOffset();
 
-    await pressForToast('The bell is ringing now', /now \+17 s/);
+    await pressControl('The bell is ringing now');
+    await waitForToast(/now \+17 s/);
 
     expect(await readSettingsAfterRestart(phone)).toMatchObject({ bellOffsetSec: 17 });
   });

@@ -1,15 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
 import { installSchoolDayClock } from '../../../test/support/clock';
-import { press, typeText } from '../../../test/support/renderApp';
+import { pressControl, typeText } from '../../../test/support/renderApp';
 import { renderGrades } from '../../../test/support/renderGrades';
 
 installSchoolDayClock();
 
 async function openSimulator(grades) {
   await renderGrades(grades);
-  await press(/^Matematyka, average/);
-  await press('Simulate');
+  await pressControl(/^Matematyka, average/);
+  await pressControl('Simulate');
 }
 
 const expectSimulated = (text) =>
@@ -37,21 +37,21 @@ describe('Simulator', () => {
       await typeText(label, text);
       expect(screen.getByRole('alert', { name: message })).toBeOnTheScreen();
       expectSimulated('no average');
-      await press('Reset');
+      await pressControl('Reset');
     }
   });
 
   it('adds, reweights and removes grades without changing the stored ones', async () => {
     await openSimulator([{ value: '2' }]);
-    await press('Add grade');
+    await pressControl('Add grade');
     await typeText(/^Value of grade 2/, '6');
     await typeText(/^Weight of grade 2/, '3');
     expectSimulated('5.00');
-    await press(/^Remove grade 1/);
+    await pressControl(/^Remove grade 1/);
     expectSimulated('6.00');
 
-    await press('Back');
-    await press('Discard');
+    await pressControl('Back');
+    await pressControl('Discard');
     expect(await screen.findByLabelText('Average: 2.00')).toBeOnTheScreen();
   });
 

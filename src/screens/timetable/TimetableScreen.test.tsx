@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
@@ -8,11 +8,12 @@ import { installSchoolDayClock } from '../../../test/support/clock';
 import {
   openLink,
   openTab,
-  press,
+  pressControl,
   renderApp,
   setIsOnline,
   syncApp,
   typeText,
+  waitForToast,
   waitUntilIdle,
 } from '../../../test/support/renderApp';
 import { createTestPhone } from '../../../test/support/testPhone';
@@ -34,12 +35,6 @@ async function openTimetable(fontScale = 1) {
   return { phone, student: phone.journals.librus.getStudent('zofia') };
 }
 
-/** A toast appears a frame after the press, so the wait must start with no gap in between. */
-async function pressAndWaitForToast(buttonName: string, message: string) {
-  fireEvent.press(screen.getByRole('button', { name: buttonName }));
-  await screen.findByText(message);
-}
-
 const queryLesson = (name: RegExp) => screen.queryByRole('button', { name });
 
 it('moves to the next week on a swipe to the left, and back with the button', async () => {
@@ -54,7 +49,7 @@ it('moves to the next week on a swipe to the left, and back with the button', as
   );
   expect(await screen.findByRole('heading', { name: '18–22 January' })).toBeOnTheScreen();
 
-  await press('This week');
+  await pressControl('This week');
   expect(screen.getByRole('heading', { name: '11–15 January' })).toBeOnTheScreen();
 });
 
@@ -96,7 +91,8 @@ it('syncs only the shown week on "Refresh this week"', async () => {
   student.cancelLesson({ date: '2027-01-14', slot: 2 });
   phone.journals.network.requests.length = 0;
 
-  await pressAndWaitForToast('Refresh this week', 'This week is up to date.');
+  await pressControl('Refresh this week');
+  await waitForToast('This week is up to date.');
 
   expect(queryLesson(/^Fizyka, Thursday, Lesson 2.*Cancelled/)).toBeOnTheScreen();
   const urls = phone.journals.network.requests.map(({ url }) => url);
@@ -109,8 +105,8 @@ it('marks a changed lesson as new until the user leaves its week', async () => {
   await syncApp(phone);
   expect(queryLesson(/^Fizyka, Thursday.*, New$/)).toBeOnTheScreen();
 
-  await press('Next week');
-  await press('Previous week');
+  await pressControl('Next week');
+  await pressControl('Previous week');
   await waitUntilIdle(phone);
 
   expect(queryLesson(/^Fizyka, Thursday.*Cancelled/)).toBeOnTheScreen();
@@ -133,7 +129,7 @@ it('shows one day at a time at 200 % font size, starting with today', async () =
   expect(queryLesson(/^Biologia, Wednesday/)).toBeOnTheScreen();
   expect(queryLesson(/^Fizyka, Thursday/)).toBeNull();
 
-  await press('Thu', 'radio');
+  await pressControl('Thu', 'radio');
 
   expect(queryLesson(/^Fizyka, Thursday/)).toBeOnTheScreen();
 });
@@ -142,7 +138,7 @@ describe('lesson detail', () => {
   it('shows the old and the new value of a substitution', async () => {
     await openTimetable();
 
-    await press(/^Historia, Wednesday.*Substitute/);
+    await pressControl(/^Historia, Wednesday.*Substitute/);
 
     expect(screen.getByLabelText('Room: was 13, now 15')).toBeOnTheScreen();
   });
@@ -150,7 +146,7 @@ describe('lesson detail', () => {
   it('shows both dates of a moved lesson', async () => {
     await openTimetable();
 
-    await press(/Moved to Thu, 14 January/);
+    await pressControl(/Moved to Thu, 14 January/);
 
     const label = 'When: was Fri, 15 January, lesson 7, now Thu, 14 January, lesson 1';
     expect(screen.getByLabelText(label)).toBeOnTheScreen();
@@ -158,11 +154,12 @@ describe('lesson detail', () => {
 
   it('adds an event with the date, slot and subject of the lesson', async () => {
     const { phone } = await openTimetable();
-    await press(/^Chemia, Thursday, Lesson 3/);
+    await pressControl(/^Chemia, Thursday, Lesson 3/);
 
-    await press('Add event');
+    await pressControl('Add event');
     await typeText(/^Topic/, 'Kwasy');
-    await pressAndWaitForToast('Save', 'Event saved');
+    await pressControl('Save');
+    await waitForToast('Event saved');
     await waitUntilIdle(phone);
 
     expect(await screen.findByRole('tab', { name: 'Undone' })).toBeOnTheScreen();

@@ -5,7 +5,7 @@ import { installSchoolDayClock, setClock } from '../../../test/support/clock';
 import {
   openLink,
   openTab,
-  press,
+  pressControl,
   renderApp,
   typeText,
   waitForTransition,
@@ -76,7 +76,7 @@ describe('What’s new', () => {
   it('opens the record of a row in its own profile', async () => {
     await syncGrade('jan', '6-');
     await openWhatsNew();
-    await press('Jan, New grade, Matematyka: 6-, New');
+    await pressControl('Jan, New grade, Matematyka: 6-, New');
     expectJansGradeDetail();
   });
 
@@ -84,11 +84,11 @@ describe('What’s new', () => {
     zofia.addNote({ text: 'Pomoc w bibliotece', isPositive: true });
     await syncGrade('jan', '6-');
     await openWhatsNew();
-    await press(/Matematyka: 6-/);
-    await press('Back');
+    await pressControl(/Matematyka: 6-/);
+    await pressControl('Back');
     expect(screen.getByRole('button', { name: /Pomoc w bibliotece.*, New$/ })).toBeOnTheScreen();
 
-    await press('Back');
+    await pressControl('Back');
     await waitForTransition();
     expect(selectUnseenChanges(phone.store.getState(), zofiaId)).toEqual([]);
   });
@@ -113,14 +113,14 @@ describe('a tap on the notification of another child’s grade', () => {
   it('leaves an open editor with the profile that opened it', async () => {
     await renderApp(phone);
     await openTab('Agenda');
-    await press('New event');
+    await pressControl('New event');
     await typeText('Topic', 'Plakat');
     await tapNotification();
     expectJansGradeDetail();
 
-    await press('Back');
+    await pressControl('Back');
     expect(screen.getByText('Zofia Kowalska · 7B')).toBeOnTheScreen();
-    await press('Save');
+    await pressControl('Save');
     await waitUntilIdle(phone);
     expect(selectAllOwnEvents(phone.store.getState())).toMatchObject([
       { topic: 'Plakat', profileId: zofiaId },
