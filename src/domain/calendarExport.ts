@@ -12,6 +12,7 @@ import type {
   Timestamp,
 } from './model';
 import { addDaysToDate, toTimestamp } from './schoolTime';
+import { joinLines } from './text';
 import { getSchoolDay, isLessonHeld, type Timetable } from './timetable/schoolDay';
 
 const DEFAULT_EVENT_DURATION_MS = 45 * 60 * 1000;
@@ -39,10 +40,6 @@ function createInstantConverter(): ToInstant {
     (date: DateString) => Date.parse(`${date}T12:00:00Z`) - toTimestamp(date, '12:00'),
   );
   return (date, time) => new Date(Date.parse(`${date}T${time}:00Z`) - getUtcOffsetMs(date));
-}
-
-function joinLines(lines: (string | null)[]): string | null {
-  return compact(lines).join('\n') || null;
 }
 
 function describeLesson(

@@ -1,3 +1,5 @@
+import { compact } from 'es-toolkit';
+
 export const ELLIPSIS = '…';
 
 const POLISH_COLLATOR = new Intl.Collator('pl');
@@ -10,6 +12,18 @@ export function comparePolishText(left: string, right: string): number {
 export function compareStrings(left: string, right: string): number {
   if (left === right) return 0;
   return left < right ? -1 : 1;
+}
+
+type OptionalText = string | false | null | undefined;
+
+/** Omits absent and empty `parts`, so that no `separator` is left at an end or doubled. */
+export function joinParts(parts: readonly OptionalText[], separator = ' · '): string {
+  return compact(parts).join(separator);
+}
+
+/** Omits absent and empty `lines`, and returns null when none remains. */
+export function joinLines(lines: readonly OptionalText[]): string | null {
+  return joinParts(lines, '\n') || null;
 }
 
 export function collapseWhitespace(text: string): string {

@@ -2,8 +2,8 @@ import { FlexWidget, TextWidget } from 'react-native-android-widget';
 
 import type { DeepLink } from '../domain/deepLink';
 import type { Lesson } from '../domain/model';
+import { joinParts } from '../domain/text';
 import { isLessonHeld } from '../domain/timetable/schoolDay';
-import { joinParts } from '../services/notifications/describeChange';
 import { COLORS } from '../theme/colors';
 import { getSubjectAppearance } from '../theme/subjects';
 import { LESSON_STATE_TINTS, TINTS } from '../theme/tints';

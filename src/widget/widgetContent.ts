@@ -1,8 +1,9 @@
 import type { DeepLink } from '../domain/deepLink';
 import type { Lesson, Timestamp } from '../domain/model';
 import { countDaysBetween, toSchoolDate, toSchoolDateTime } from '../domain/schoolTime';
+import { joinParts } from '../domain/text';
 import { selectWidgetProfile } from '../services/background/widgetUpdates';
-import { formatFirstNames, joinParts } from '../services/notifications/describeChange';
+import { formatFirstNames } from '../services/notifications/describeChange';
 import { selectResourceStatus } from '../store/journal/journalSelectors';
 import type { RootState } from '../store/rootReducer';
 import { selectDisplayedDay } from '../store/timetable/timetableSelectors';

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Attachment } from '../../domain/model';
+import { joinParts } from '../../domain/text';
 import { useFormatters } from '../../translations/useFormatters';
 import { IconTile } from '../badges/IconTile';
 import { ProgressBar } from '../feedback/ProgressBar';
@@ -34,7 +35,7 @@ export function AttachmentRow({ attachment }: { attachment: Attachment }) {
     <ListRow
       title={attachment.name}
       titleLineCount={2}
-      detail={details.join(' · ')}
+      detail={joinParts(details)}
       leading={<IconTile {...getFileAppearance(attachment.name)} />}
       indicator={<Icon name={icon} color={color} />}
       aria-label={label}

@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Attendance } from '../../domain/model';
+import { joinParts } from '../../domain/text';
 import { IconTile } from '../badges/IconTile';
 import { Tag } from '../badges/Tag';
 import { ListRow } from '../lists/ListRow';
@@ -31,7 +32,7 @@ export const AttendanceEntryRow = memo(function AttendanceEntryRow({
     <ListRow
       aria-label={compact([title, ...details, isNew && t('common.new')]).join(', ')}
       title={title}
-      detail={details.join(' · ')}
+      detail={joinParts(details)}
       leading={<IconTile {...ATTENDANCE_TYPE_APPEARANCES[entry.type]} />}
       trailing={isNew && <Tag label={t('common.new')} tint="red" />}
     />

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { AgendaEvent, DateString } from '../../domain/model';
+import { joinParts } from '../../domain/text';
 import type { IconName } from '../../theme/icons';
 import { useFormatters } from '../../translations/useFormatters';
 import { useToday } from '../app/useClock';
@@ -10,12 +11,10 @@ import { Icon } from '../text/Icon';
 import { Text } from '../text/Text';
 import { SHARE_STATUS_ICONS } from './shareStatusIcons';
 
-const SEPARATOR = ' · ';
-
 /** A component of its own, so that only rows with a date subscribe to the clock. */
 function DatedSummary({ date, parts }: { date: DateString; parts: string[] }) {
   const relativeDay = useFormatters().formatRelativeDay(date, useToday());
-  return <Text variant="detail">{[upperFirst(relativeDay), ...parts].join(SEPARATOR)}</Text>;
+  return <Text variant="detail">{joinParts([upperFirst(relativeDay), ...parts])}</Text>;
 }
 
 function IconLine({
@@ -49,7 +48,7 @@ export function EventRowDetails({ event, showDate }: { event: AgendaEvent; showD
     <>
       {showDate && <DatedSummary date={date} parts={parts} />}
       {!showDate && parts.length > 0 && (
-        <Text variant="detail">{upperFirst(parts.join(SEPARATOR))}</Text>
+        <Text variant="detail">{upperFirst(joinParts(parts))}</Text>
       )}
       {attachments.length > 0 && (
         <IconLine

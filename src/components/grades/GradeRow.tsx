@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Grade } from '../../domain/model';
+import { joinParts } from '../../domain/text';
 import { selectUnseenRecordIds } from '../../store/changes/changeSelectors';
 import { useAppSelector } from '../../store/hooks';
 import { useFormatters } from '../../translations/useFormatters';
@@ -76,7 +77,7 @@ export const GradeRow = memo(function GradeRow({
           {value}
         </Text>
       )}
-      <Text variant="detail">{details.join(' · ')}</Text>
+      <Text variant="detail">{joinParts(details)}</Text>
       {earlierAttempts.length > 0 && (
         <View className="mt-1 flex-row flex-wrap items-center gap-1.5">
           <Text variant="detail">{t('grades.row.retakeOf')}</Text>

@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import type { Lesson, LessonState } from '../../domain/model';
+import { joinParts } from '../../domain/text';
 
 /** The old position of a moved lesson is stored as cancelled, but reads as moved. */
 export function getDisplayedState(lesson: Lesson): LessonState {
@@ -36,7 +37,5 @@ export function formatSlot(slot: number | null, t: TFunction): string {
 
 /** `Room 24 · A. Nowak`; empty when the lesson has neither. */
 export function formatRoomAndTeacher({ room, teacher }: Lesson, t: TFunction): string {
-  return [room && formatRoom(room, t), teacher && abbreviateTeacher(teacher)]
-    .filter(Boolean)
-    .join(' · ');
+  return joinParts([room && formatRoom(room, t), teacher && abbreviateTeacher(teacher)]);
 }

@@ -8,6 +8,7 @@ import { useToday } from '../../components/app/useClock';
 import { useOpenUrl } from '../../components/app/useOpenUrl';
 import { AttachmentList } from '../../components/attachments/AttachmentList';
 import type { Announcement } from '../../domain/model';
+import { joinParts } from '../../domain/text';
 import { useFormatters } from '../../translations/useFormatters';
 
 export const AnnouncementCard = memo(function AnnouncementCard({
@@ -32,7 +33,7 @@ export const AnnouncementCard = memo(function AnnouncementCard({
           <Text variant="section" role="heading">
             {title}
           </Text>
-          <Text variant="detail">{details.join(' · ')}</Text>
+          <Text variant="detail">{joinParts(details)}</Text>
         </View>
         <RichTextView content={content} onLinkPress={openUrl} />
       </View>

@@ -1,4 +1,3 @@
-import { compact } from 'es-toolkit';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,6 +6,7 @@ import { Card, IconTile, Tag, Text } from '../../components';
 import { useToday } from '../../components/app/useClock';
 import { useIsUnseen } from '../../components/school/useIsUnseen';
 import type { Note } from '../../domain/model';
+import { joinParts } from '../../domain/text';
 import { useFormatters } from '../../translations/useFormatters';
 
 const CATEGORY_APPEARANCES = {
@@ -32,7 +32,7 @@ export const CommentCard = memo(function CommentCard({ note }: { note: Note }) {
             {categoryLabel}
           </Text>
           <Text variant="detail">
-            {compact([note.teacher, formatRelativeDay(note.date, today)]).join(' · ')}
+            {joinParts([note.teacher, formatRelativeDay(note.date, today)])}
           </Text>
         </View>
         {isNew && (

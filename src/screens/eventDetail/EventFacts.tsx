@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { DetailRow, RowGroup } from '../../components';
 import { SHARE_STATUS_ICONS } from '../../components/events/shareStatusIcons';
 import type { AgendaEvent } from '../../domain/model';
+import { joinParts } from '../../domain/text';
 import { useFormatters } from '../../translations/useFormatters';
 
 type Fact = Omit<ComponentProps<typeof DetailRow>, 'value'> & { value: string | null };
@@ -18,7 +19,7 @@ export function EventFacts({ event }: { event: AgendaEvent }) {
   ].filter(Boolean);
 
   const facts: Fact[] = [
-    { icon: 'schedule', label: t('agenda.detail.time'), value: timeParts.join(' · ') },
+    { icon: 'schedule', label: t('agenda.detail.time'), value: joinParts(timeParts) },
     { icon: 'person', label: t('agenda.detail.teacher'), value: teacher },
     {
       icon: 'event',

@@ -9,6 +9,7 @@ import { DeleteEventDialog } from '../../components/events/DeleteEventDialog';
 import { useOwnEventActions } from '../../components/events/useOwnEventActions';
 import { useDiscardGuard } from '../../components/forms/useDiscardGuard';
 import type { EventFormErrorCode, EventFormOutput } from '../../domain/events/eventForm';
+import { joinParts } from '../../domain/text';
 import type { RootScreenProps } from '../../routes/routeParams';
 import { useServices } from '../../services/ServicesContext';
 import { selectOwnEvent } from '../../store/agenda/sharingSelectors';
@@ -62,7 +63,7 @@ export function EventEditorScreen({ route }: RootScreenProps<'EventEditor'>) {
         <BackHeader
           backKind="close"
           title={t(isEditing ? 'agenda.editor.editTitle' : 'agenda.editor.newTitle')}
-          subtitle={[studentName, className].filter(Boolean).join(' · ')}
+          subtitle={joinParts([studentName, className])}
           action={deleteButton}
         />
       }

@@ -9,6 +9,7 @@ import { useProfile, useProfileId } from '../../components/app/ProfileScope';
 import { useToday } from '../../components/app/useClock';
 import { CHANGE_KINDS } from '../../domain/model';
 import { addDaysToDate } from '../../domain/schoolTime';
+import { joinParts } from '../../domain/text';
 import { selectActiveProfileId, selectSyncProblem } from '../../store/accounts/accountSelectors';
 import { selectUnseenChanges } from '../../store/changes/changeSelectors';
 import { useAppSelector } from '../../store/hooks';
@@ -91,7 +92,7 @@ export function ChildCard({ onPress }: { onPress: () => void }) {
         <View className="flex-1">
           <Text variant="section">{studentName}</Text>
           <Text variant="detail" numberOfLines={2}>
-            {[className, schoolName].filter(Boolean).join(' · ')}
+            {joinParts([className, schoolName])}
           </Text>
         </View>
         {isActive ? (

@@ -9,6 +9,7 @@ import { BackHeader } from '../../components/app/BackHeader';
 import { useProfile } from '../../components/app/ProfileScope';
 import { SyncBanner } from '../../components/app/SyncBanner';
 import { useReloginAction } from '../../components/app/useReloginAction';
+import { joinParts } from '../../domain/text';
 import type { RootScreenProps } from '../../routes/routeParams';
 import { useServices } from '../../services/ServicesContext';
 import { selectProfileAccount } from '../../store/accounts/accountSelectors';
@@ -60,7 +61,7 @@ function AccountRows() {
       <ListRow
         leading={<LoginMethodTile method={method} size="small" />}
         title={method.name}
-        detail={[t(`common.roles.${role}`), accountHolderName].filter(Boolean).join(' · ')}
+        detail={joinParts([t(`common.roles.${role}`), accountHolderName])}
       />
       <SettingsRow
         icon="login"

@@ -5,6 +5,7 @@ import { Text } from '../../components';
 import { ProfileAvatar } from '../../components/accounts/ProfileAvatar';
 import { useProfile } from '../../components/app/ProfileScope';
 import { useToday } from '../../components/app/useClock';
+import { joinParts } from '../../domain/text';
 import { useFormatters } from '../../translations/useFormatters';
 
 export function ProfileSummary() {
@@ -21,7 +22,7 @@ export function ProfileSummary() {
           {studentName}
         </Text>
         <Text variant="label" className="font-medium text-muted">
-          {[className, schoolName].filter(Boolean).join(' · ')}
+          {joinParts([className, schoolName])}
         </Text>
         <Text variant="detail">
           {lastSyncAt === null

@@ -11,6 +11,7 @@ import { useAverageOptions } from '../../components/grades/useAverageOptions';
 import { toWeightedGrade } from '../../domain/averages';
 import { isValueEdited, isWeightEdited, type SimulatorRow } from '../../domain/grades/simulator';
 import type { InputError } from '../../domain/numberInput';
+import { joinParts } from '../../domain/text';
 import { useIsLargeText } from '../../theme/useIsLargeText';
 import { useFormatters } from '../../translations/useFormatters';
 import type { RowTexts } from './useSimulator';
@@ -67,7 +68,7 @@ export const SimulatorGradeRow = memo(function SimulatorGradeRow({
       <View className={clsx('gap-2', !isLargeText && 'flex-row items-center')}>
         <View accessible className={clsx(!isLargeText && 'flex-1')}>
           <Text variant="rowTitle">{name}</Text>
-          {details && <Text variant="detail">{details.join(' · ')}</Text>}
+          {details && <Text variant="detail">{joinParts(details)}</Text>}
         </View>
         <View className="flex-row items-center justify-end">
           <NumberField

@@ -6,11 +6,8 @@ import { useOpenDeepLink } from '../../components/app/useOpenDeepLink';
 import { CHANGE_KIND_APPEARANCE } from '../../components/notifications/changeKindAppearance';
 import { getChangeDeepLink } from '../../domain/deepLink';
 import type { Change, ChangeSummary } from '../../domain/model';
-import {
-  describeChange,
-  formatFirstNames,
-  joinParts,
-} from '../../services/notifications/describeChange';
+import { joinParts } from '../../domain/text';
+import { describeChange, formatFirstNames } from '../../services/notifications/describeChange';
 import { selectProfile, selectProfiles } from '../../store/accounts/accountSelectors';
 import { useAppSelector } from '../../store/hooks';
 import { EVENT_TYPE_ICONS, LESSON_STATE_ICONS } from '../../theme/icons';

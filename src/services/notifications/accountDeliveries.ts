@@ -2,12 +2,13 @@ import { millisecondsInDay } from 'date-fns/constants';
 
 import { groupByKey } from '../../domain/collections';
 import type { Profile } from '../../domain/model';
+import { joinParts } from '../../domain/text';
 import { selectAccount, selectProfiles } from '../../store/accounts/accountSelectors';
 import { selectProfileLog } from '../../store/notifications/notificationSelectors';
 import type { RootState } from '../../store/rootReducer';
 import type { Localizer } from '../../translations/localizer';
 import { createLogActions, type Delivery } from './delivery';
-import { formatFirstNames, joinParts } from './describeChange';
+import { formatFirstNames } from './describeChange';
 
 const STALE_SYNC_AGE_MS = 3 * millisecondsInDay;
 

@@ -3,13 +3,14 @@ import { difference, uniq, uniqBy } from 'es-toolkit';
 import { groupByKey } from '../../domain/collections';
 import { getChangeDeepLink, type DeepLink } from '../../domain/deepLink';
 import type { Change, ChangeKind } from '../../domain/model';
+import { joinParts } from '../../domain/text';
 import { selectProfile, selectProfiles } from '../../store/accounts/accountSelectors';
 import { selectChanges } from '../../store/changes/changeSelectors';
 import { getRecordKey, notifiedFlagsSet } from '../../store/changes/changesSlice';
 import type { RootState } from '../../store/rootReducer';
 import type { Localizer } from '../../translations/localizer';
 import type { Delivery, NotificationContent } from './delivery';
-import { describeChange, formatFirstNames, joinParts } from './describeChange';
+import { describeChange, formatFirstNames } from './describeChange';
 
 /** More changes of one kind become one summary. */
 const MAX_SEPARATE_CHANGE_COUNT = 3;

@@ -1,7 +1,7 @@
-import { compact, uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit';
 
 import type { ChangeSummary, DetectedChange, Profile } from '../../domain/model';
-import { collapseWhitespace } from '../../domain/text';
+import { collapseWhitespace, joinParts } from '../../domain/text';
 import { formatLessonPosition } from '../../translations/lessonPosition';
 import type { Localizer } from '../../translations/localizer';
 
@@ -12,10 +12,6 @@ interface ChangeDescription {
   headline: string;
   /** The day, the teacher or the like. */
   detail: string | null;
-}
-
-export function joinParts(parts: (string | null)[], separator = ' · '): string {
-  return compact(parts).join(separator);
 }
 
 /** `Zofia` or `Ada, Ewa` */

@@ -2,6 +2,7 @@ import { groupByKey } from '../../domain/collections';
 import type { LuckyNumberStatus } from '../../domain/luckyNumber';
 import type { Profile } from '../../domain/model';
 import { getToday } from '../../domain/schoolTime';
+import { joinParts } from '../../domain/text';
 import { selectProfiles } from '../../store/accounts/accountSelectors';
 import { selectCollection } from '../../store/journal/journalSelectors';
 import { selectProfileLog } from '../../store/notifications/notificationSelectors';
@@ -9,7 +10,7 @@ import type { RootState } from '../../store/rootReducer';
 import { selectLuckyNumberStatus } from '../../store/timetable/timetableSelectors';
 import type { Localizer } from '../../translations/localizer';
 import { createLogActions, type Delivery, type NotificationContent } from './delivery';
-import { formatFirstNames, joinParts } from './describeChange';
+import { formatFirstNames } from './describeChange';
 
 interface ProfileNumber {
   profile: Profile;

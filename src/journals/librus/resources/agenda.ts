@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { EventType, JournalEvent } from '../../../domain/model';
+import { joinLines } from '../../../domain/text';
 import type { RecordBatch } from '../../syncTask';
 import {
   datePartSchema,
@@ -163,8 +164,7 @@ export async function loadMeetings(
       slot: null,
       subject: null,
       topic: row.Name ?? row.Topic ?? '',
-      notes:
-        [row.Name && row.Topic, row.Room && `Sala: ${row.Room}`].filter(Boolean).join('\n') || null,
+      notes: joinLines([row.Name && row.Topic, row.Room && `Sala: ${row.Room}`]),
       startTime: row.Time,
       teacher: findEntry(users, row.Teacher),
       assignedDate: null,

@@ -4,7 +4,7 @@ import type { Lesson } from '../../../domain/model';
 import { dateSchema, timeSchema, withLegacyNames } from '../schemas/dates';
 import {
   employeeNameSchema,
-  joinLines,
+  joinDistinctLines,
   optionalTextSchema,
   roomCodeSchema,
   timeSlotSchema,
@@ -75,7 +75,7 @@ function toLessonChange(
     },
     time,
     absenceEffect: TeacherAbsenceEffectName,
-    note: joinLines(TeacherAbsenceEffectName, Reason, PupilNote),
+    note: joinDistinctLines(TeacherAbsenceEffectName, Reason, PupilNote),
   };
 }
 

@@ -10,7 +10,7 @@ import type { PupilClient } from '../api/pupilClient';
 import { dateTimeSchema, withLegacyNames } from '../schemas/dates';
 import {
   employeeNameSchema,
-  joinLines,
+  joinDistinctLines,
   optionalTextSchema,
   subjectNameSchema,
 } from '../schemas/fields';
@@ -85,7 +85,7 @@ export function toGrade(row: GradeRow, { period, schoolYear, idPrefix }: GradeSc
     weight: gradeValue.scale === 'mark' ? (Column.Weight ?? 1) : 0,
     kind: 'normal',
     category: categoryName ?? Column.Name,
-    comment: joinLines(
+    comment: joinDistinctLines(
       categoryName && categoryName !== Column.Name ? Column.Name : null,
       row.Comment === gradeValue.value ? null : row.Comment,
     ),

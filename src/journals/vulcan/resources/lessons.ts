@@ -4,7 +4,7 @@ import type { Lesson } from '../../../domain/model';
 import { dateSchema, withLegacyNames } from '../schemas/dates';
 import {
   employeeNameSchema,
-  joinLines,
+  joinDistinctLines,
   optionalTextSchema,
   roomCodeSchema,
   subjectNameSchema,
@@ -92,7 +92,7 @@ function toLessonChange(row: LessonRow, planned: PlannedLesson): LessonChange | 
       ...(substitution?.TimeSlot ?? row.TimeSlot),
     },
     absenceEffect,
-    note: joinLines(
+    note: joinDistinctLines(
       // The lesson's state already says this.
       absenceEffect === 'Zastępstwo' ? null : absenceEffect,
       substitution?.Reason,

@@ -5,7 +5,7 @@ import { getDatePart, getTimePart, isDateInRange } from '../../../domain/schoolT
 import type { ResourceTask } from '../../syncTask';
 import type { PupilClient } from '../api/pupilClient';
 import { dateTimeSchema, withLegacyNames } from '../schemas/dates';
-import { joinLines, optionalTextSchema } from '../schemas/fields';
+import { joinDistinctLines, optionalTextSchema } from '../schemas/fields';
 import { createBatch, parseListById } from './batch';
 import { getYearRange } from './dateRanges';
 
@@ -37,7 +37,7 @@ function toMeeting(row: z.infer<typeof meetingSchema>): JournalEvent {
     startTime: time === '00:00' ? null : time,
     subject: null,
     topic: row.Why ?? DEFAULT_TOPIC,
-    notes: joinLines(row.Where, row.Agenda, row.AdditionalInfo, row.Online),
+    notes: joinDistinctLines(row.Where, row.Agenda, row.AdditionalInfo, row.Online),
     teacher: null,
     assignedDate: null,
     attachments: [],

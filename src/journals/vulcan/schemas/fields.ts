@@ -1,6 +1,7 @@
 import { compact, uniq } from 'es-toolkit';
 import { z } from 'zod';
 
+import { joinLines } from '../../../domain/text';
 import { timeSchema } from './dates';
 
 /** Trimmed text, or null when the field is blank, null or absent. */
@@ -21,9 +22,8 @@ export function joinNames(...names: (string | null | undefined)[]): string | nul
   return compact(names).join(' ').trim() || null;
 }
 
-/** Joins the distinct non-empty `texts`, one per line. */
-export function joinLines(...texts: (string | null | undefined)[]): string | null {
-  return uniq(compact(texts)).join('\n') || null;
+export function joinDistinctLines(...texts: (string | null | undefined)[]): string | null {
+  return joinLines(uniq(texts));
 }
 
 export const subjectNameSchema = z

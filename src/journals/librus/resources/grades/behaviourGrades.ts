@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { Grade, GradeKind, TermNumber } from '../../../../domain/model';
+import { joinLines } from '../../../../domain/text';
 import type { RecordBatch } from '../../../syncTask';
 import {
   datePartSchema,
@@ -130,8 +131,7 @@ export async function loadBehaviourEntries(context: TaskContext): Promise<Record
         value: label ?? row.ShortName ?? row.Text ?? '',
         points: earned === null ? null : { earned, maximum: null },
         category: findEntry(categories, row.Category),
-        comment:
-          [row.Text, joinComments(comments, row.Comments)].filter(Boolean).join('\n') || null,
+        comment: joinLines([row.Text, joinComments(comments, row.Comments)]),
       };
     },
     context.isInOpenYear,

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { DateString, Grade, TermNumber } from '../../../../domain/model';
+import { joinLines } from '../../../../domain/text';
 import {
   dateSchema,
   flagSchema,
@@ -67,12 +68,7 @@ export function joinComments(
   comments: LookupEntries<string | null>,
   commentIds: string[],
 ): string | null {
-  return (
-    commentIds
-      .map((id) => findEntry(comments, id))
-      .filter(Boolean)
-      .join('\n') || null
-  );
+  return joinLines(commentIds.map((id) => findEntry(comments, id)));
 }
 
 /** Resolves the subjects, teachers and comments of `rows`, and returns a mapper of those fields. */
