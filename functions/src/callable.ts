@@ -8,7 +8,7 @@ import { FUNCTIONS_REGION } from '../../src/platform/cloud/firebaseProject';
 export const FUNCTION_OPTIONS = { region: FUNCTIONS_REGION, maxInstances: 10 };
 
 /** A refusal that the app tells apart by `details.kind`. */
-export function createRefusal(kind: CloudErrorKind, message: string): HttpsError {
+export function createRefusalError(kind: CloudErrorKind, message: string): HttpsError {
   return new HttpsError('failed-precondition', message, { kind });
 }
 

@@ -46,7 +46,7 @@ export function getRelayedItems(linkId: string): CollectionReference {
   return links.doc(linkId).collection('relayedItems');
 }
 
-export function getTimeAfter(durationMs: number): Timestamp {
+export function getFutureTimestamp(durationMs: number): Timestamp {
   return Timestamp.fromMillis(Date.now() + durationMs);
 }
 

@@ -3,11 +3,11 @@ import { Timestamp } from 'firebase-admin/firestore';
 import { randomInt } from 'node:crypto';
 
 import type { BrowserLink } from '../../src/platform/cloud/cloudBackend';
-import { createRefusal } from './callable';
+import { createRefusalError } from './callable';
 import {
   database,
   deleteMatches,
-  getTimeAfter,
+  getFutureTimestamp,
   isUnexpired,
   linkAttempts,
   linkCodes,
@@ -49,7 +49,7 @@ export async function issueLinkCode(
     browserUid,
     browserName: getBrowserName(userAgent),
     publicKey,
-    expiresAt: getTimeAfter(CODE_LIFETIME_MS),
+    expiresAt: getFutureTimestamp(CODE_LIFETIME_MS),
   });
   return code;
 }
@@ -63,14 +63,17 @@ export async function redeemLinkCode(phoneUid: string, typedCode: string): Promi
     const attempts =
       storedAttempts && isUnexpired(storedAttempts)
         ? storedAttempts
-        : { failureCount: 0, expiresAt: getTimeAfter(ATTEMPT_WINDOW_MS) };
+        : { failureCount: 0, expiresAt: getFutureTimestamp(ATTEMPT_WINDOW_MS) };
     if (attempts.failureCount >= MAX_FAILURE_COUNT) {
-      throw createRefusal('tooManyAttempts', `The user sent ${MAX_FAILURE_COUNT} invalid codes`);
+      throw createRefusalError(
+        'tooManyAttempts',
+        `The user sent ${MAX_FAILURE_COUNT} invalid codes`,
+      );
     }
 
     const { docs } = await transaction.get(links.where('phoneUid', '==', phoneUid));
     if (docs.filter((document) => isUnexpired(document.data())).length >= MAX_LINK_COUNT) {
-      throw createRefusal('tooManyLinks', `The user already has ${MAX_LINK_COUNT} links`);
+      throw createRefusalError('tooManyLinks', `The user already has ${MAX_LINK_COUNT} links`);
     }
 
     const linkCode = CODE_PATTERN.test(code) && (await transaction.get(linkCodes.doc(code))).data();
@@ -82,7 +85,7 @@ export async function redeemLinkCode(phoneUid: string, typedCode: string): Promi
 
     const { browserUid, browserName, publicKey } = linkCode;
     const linkedAt = Timestamp.now();
-    const expiresAt = getTimeAfter(TEMPORARY_LINK_LIFETIME_MS);
+    const expiresAt = getFutureTimestamp(TEMPORARY_LINK_LIFETIME_MS);
     transaction.delete(linkCodes.doc(code));
     transaction.set(links.doc(browserUid), {
       phoneUid,
@@ -94,6 +97,7 @@ export async function redeemLinkCode(phoneUid: string, typedCode: string): Promi
     return { id: browserUid, browserName, linkedAt: linkedAt.toMillis(), isOwnComputer: false };
   });
 
-  if (!link) throw createRefusal('invalidCode', 'The code is unknown, expired or already used');
+  if (!link)
+    throw createRefusalError('invalidCode', 'The code is unknown, expired or already used');
   return link;
 }

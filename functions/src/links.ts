@@ -1,7 +1,7 @@
 import { FieldValue, type Query } from 'firebase-admin/firestore';
 
-import { createRefusal } from './callable';
-import { deleteMatches, getRelayedItems, getTimeAfter, isUnexpired, links } from './database';
+import { createRefusalError } from './callable';
+import { deleteMatches, getRelayedItems, getFutureTimestamp, isUnexpired, links } from './database';
 import { TEMPORARY_LINK_LIFETIME_MS } from './lifetimes';
 import { deleteLinkCodes } from './linkCodes';
 
@@ -26,7 +26,7 @@ export async function deletePhoneLinks(phoneUid: string): Promise<void> {
   await deleteLinks(links.where('phoneUid', '==', phoneUid));
 }
 
-/** `uid` is the link's browser or its phone. For anyone else, the link is as good as missing. */
+/** `uid` is the link's browser or its phone. For anyone else, the link counts as missing. */
 export async function endLink(uid: string, linkId: string): Promise<void> {
   const isBrowser = uid === linkId;
   if (isBrowser) await deleteLinkCodes(uid);
@@ -39,9 +39,9 @@ export async function setLinkLifetime(
   isOwnComputer: boolean,
 ): Promise<void> {
   if (!(await isActiveLinkOfPhone(phoneUid, linkId))) {
-    throw createRefusal('linkNotFound', `The user has no active link ${linkId}`);
+    throw createRefusalError('linkNotFound', `The user has no active link ${linkId}`);
   }
-  const expiresAt = isOwnComputer ? null : getTimeAfter(TEMPORARY_LINK_LIFETIME_MS);
+  const expiresAt = isOwnComputer ? null : getFutureTimestamp(TEMPORARY_LINK_LIFETIME_MS);
   await links.doc(linkId).update({ expiresAt });
 }
 

@@ -9,19 +9,19 @@ import { collapseWhitespace, ELLIPSIS, sliceText, truncateText } from './text';
 const MAX_JSON_LENGTH = 160_000;
 const MAX_PREVIEW_LENGTH = 160;
 
-function measureJson(value: object): number {
+function getJsonLength(value: object): number {
   return JSON.stringify(value).length + ','.length;
 }
 
-function limitSize(blocks: RichText): RichText {
+function truncateBlocks(blocks: RichText): RichText {
   const limitedBlocks: RichText = [];
   let remainingLength = MAX_JSON_LENGTH;
   for (const block of blocks) {
     const spans: TextSpan[] = [];
-    remainingLength -= measureJson({ ...block, spans });
+    remainingLength -= getJsonLength({ ...block, spans });
     limitedBlocks.push({ ...block, spans });
     for (const span of block.spans) {
-      const spanLength = measureJson(span);
+      const spanLength = getJsonLength(span);
       if (spanLength > remainingLength) {
         // JSON escaping can double the length of the text.
         spans.push({ text: sliceText(span.text, remainingLength / 2) + ELLIPSIS });
@@ -36,7 +36,7 @@ function limitSize(blocks: RichText): RichText {
 
 /** Accepts HTML, plain text, or the mixture of both that journals return. */
 export function parseRichText(html: string): RichText {
-  return limitSize(
+  return truncateBlocks(
     parseBlocks(html).map((block) => ({ ...block, spans: block.spans.flatMap(linkBareUrls) })),
   );
 }

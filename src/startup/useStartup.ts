@@ -13,13 +13,13 @@ export function useStartup(device: DeviceServices): Startup {
   const [startup, setStartup] = useState<Startup>({ state: 'opening' });
 
   useEffect(() => {
-    function open() {
+    function startServices() {
       openServices(device).then(
         (services) => setStartup({ state: 'ready', services: { ...services, device } }),
-        () => setStartup({ state: 'failed', retry: open }),
+        () => setStartup({ state: 'failed', retry: startServices }),
       );
     }
-    open();
+    startServices();
   }, [device]);
 
   return startup;

@@ -10,7 +10,7 @@ import type { RootParams, TabParams } from '../../routes/routeParams';
 import { useServices } from '../../services/ServicesContext';
 import { selectActiveProfileId, selectProfile } from '../../store/accounts/accountSelectors';
 
-function showTab<Name extends keyof TabParams>(screen: Name, params?: TabParams[Name]) {
+function createTabAction<Name extends keyof TabParams>(screen: Name, params?: TabParams[Name]) {
   return CommonActions.navigate('Tabs', { screen, params }, { pop: true });
 }
 
@@ -21,15 +21,15 @@ function pushScreen<Name extends keyof RootParams>(screen: Name, params?: RootPa
 function createNavigationAction({ target, recordId = '', date }: DeepLink, profileId: string) {
   switch (target) {
     case 'home':
-      return showTab('Home');
+      return createTabAction('Home');
     case 'timetable':
-      return showTab('Timetable', { date });
+      return createTabAction('Timetable', { date });
     case 'grades':
-      return showTab('Grades');
+      return createTabAction('Grades');
     case 'agenda':
-      return showTab('Agenda');
+      return createTabAction('Agenda');
     case 'messages':
-      return showTab('Messages');
+      return createTabAction('Messages');
     case 'grade':
       return pushScreen('GradeDetail', { gradeId: recordId });
     case 'event':

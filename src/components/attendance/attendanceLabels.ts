@@ -15,7 +15,7 @@ export function describeMargin({ status, lessonCount }: AbsenceMargin, t: TFunct
 }
 
 /** Like `describeMargin`, and names the risk below the limit too. */
-export function explainMargin(margin: AbsenceMargin, t: TFunction): string {
+export function describeMarginWithRisk(margin: AbsenceMargin, t: TFunction): string {
   const description = describeMargin(margin, t);
   if (margin.status !== 'belowLimit') return description;
   return `${description}. ${t('school.attendance.margin.consequence')}`;

@@ -18,8 +18,8 @@ export function useEventFlagActions() {
 
   function setWithUndo(setFlag: (value: boolean) => Promise<void>, value: boolean, text: string) {
     reportFailure(setFlag(value));
-    const onPress = () => reportFailure(setFlag(!value));
-    showToast(text, { label: t('common.actions.undo'), onPress });
+    const undoChange = () => reportFailure(setFlag(!value));
+    showToast(text, { label: t('common.actions.undo'), onPress: undoChange });
   }
 
   return {

@@ -19,7 +19,7 @@ export type EventFormErrorCode =
   | 'shareDateTooLate'
   | 'shareDateTooEarly';
 
-function withCode(code: EventFormErrorCode): { error: string } {
+function createErrorParams(code: EventFormErrorCode): { error: string } {
   return { error: code };
 }
 
@@ -27,7 +27,7 @@ function withCode(code: EventFormErrorCode): { error: string } {
 export const eventFormSchema = z
   .object({
     type: z.enum(EVENT_TYPES),
-    date: z.iso.date(withCode('dateInvalid')),
+    date: z.iso.date(createErrorParams('dateInvalid')),
     slot: z.int().nonnegative().nullable(),
     subject: z
       .string()
@@ -37,22 +37,22 @@ export const eventFormSchema = z
     topic: z
       .string()
       .trim()
-      .min(1, withCode('topicRequired'))
-      .refine((topic) => topic.length <= MAX_TOPIC_LENGTH, withCode('topicTooLong')),
+      .min(1, createErrorParams('topicRequired'))
+      .refine((topic) => topic.length <= MAX_TOPIC_LENGTH, createErrorParams('topicTooLong')),
     notes: z
       .string()
       .trim()
-      .refine((notes) => notes.length <= MAX_NOTES_LENGTH, withCode('notesTooLong'))
+      .refine((notes) => notes.length <= MAX_NOTES_LENGTH, createErrorParams('notesTooLong'))
       .transform((notes) => notes || null),
     isShared: z.boolean(),
   })
   .refine(
     ({ isShared, date }) => !isShared || date <= addDaysToDate(getToday(), MAX_SHARE_DAYS_AHEAD),
-    { ...withCode('shareDateTooLate'), path: ['date'] },
+    { ...createErrorParams('shareDateTooLate'), path: ['date'] },
   )
   .refine(
     ({ isShared, date }) => !isShared || date >= addDaysToDate(getToday(), -MAX_SHARE_DAYS_PAST),
-    { ...withCode('shareDateTooEarly'), path: ['date'] },
+    { ...createErrorParams('shareDateTooEarly'), path: ['date'] },
   );
 
 export type EventFormInput = z.input<typeof eventFormSchema>;

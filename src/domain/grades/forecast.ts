@@ -57,7 +57,7 @@ export function findNextThreshold(average: number, thresholds = DEFAULT_GRADE_TH
 }
 
 /** A report card has whole grades, so a proposed `4+` is a 4. */
-function getWholeValue(grade: Grade): number | null {
+function getIntegerGrade(grade: Grade): number | null {
   return grade.numeric === null ? null : parseGradeValue(grade.value, { plus: 0, minus: 0 });
 }
 
@@ -66,7 +66,7 @@ function forecastSubject(
   thresholds: readonly number[],
 ): SubjectForecast | null {
   const journalGrade = final ?? proposed;
-  const value = journalGrade && getWholeValue(journalGrade);
+  const value = journalGrade && getIntegerGrade(journalGrade);
   const isUndecidedProposal = !final && value === null && average !== null;
   if (journalGrade && !isUndecidedProposal) {
     const source = final ? 'final' : 'proposed';

@@ -83,7 +83,7 @@ export function isWeightEdited(
 }
 
 /** An unedited field keeps the journal's number, even one out of range such as `6+`. */
-function acceptUnedited(value: number | null, isUnedited: boolean): ParsedInput | null {
+function parseUneditedValue(value: number | null, isUnedited: boolean): ParsedInput | null {
   return isUnedited && value !== null ? { value, error: null } : null;
 }
 
@@ -97,10 +97,10 @@ export function evaluateSimulation(
     const { valueText, weightText, original } = row;
     const initial = original && toWeightedGrade(original, options);
     const value =
-      acceptUnedited(initial?.numeric ?? null, !isValueEdited(row)) ??
+      parseUneditedValue(initial?.numeric ?? null, !isValueEdited(row)) ??
       parseGradeInput(valueText, options.modifiers);
     const weight =
-      acceptUnedited(initial?.weight ?? null, !isWeightEdited(row, options)) ??
+      parseUneditedValue(initial?.weight ?? null, !isWeightEdited(row, options)) ??
       parseWeightInput(weightText);
 
     errors.push({ value: value.error, weight: weight.error });

@@ -40,7 +40,7 @@ const ROOT_CONTEXT: ElementContext = {
   row: null,
 };
 
-function createContext(
+function createElementContext(
   parent: ElementContext,
   tagName: string,
   attributes: Record<string, string>,
@@ -62,7 +62,7 @@ function createContext(
 export function parseBlocks(html: string): RichText {
   const builder = new BlockBuilder();
   const contexts: ElementContext[] = [];
-  const getContext = () => contexts.at(-1) ?? ROOT_CONTEXT;
+  const getCurrentContext = () => contexts.at(-1) ?? ROOT_CONTEXT;
 
   function addBlockBoundary(tagName: string, { row }: ElementContext): void {
     if (!BLOCK_TAGS.has(tagName)) return;
@@ -73,7 +73,7 @@ export function parseBlocks(html: string): RichText {
 
   const parser = new Parser({
     onopentag(tagName, attributes) {
-      const context = createContext(getContext(), tagName, attributes);
+      const context = createElementContext(getCurrentContext(), tagName, attributes);
       contexts.push(context);
       if (context.isHidden) return;
 
@@ -89,7 +89,7 @@ export function parseBlocks(html: string): RichText {
       }
     },
     ontext(text) {
-      const { isHidden, style, keepsNewlines } = getContext();
+      const { isHidden, style, keepsNewlines } = getCurrentContext();
       if (isHidden) return;
       builder.addText(text.replace(CONTROL_CHARACTER_PATTERN, ''), style, keepsNewlines);
     },

@@ -25,7 +25,7 @@ export interface JournalEvent extends EventContent {
   attachments: Attachment[];
 }
 
-/** The local copy of an event that a class member published. `id` is the spec's `sharedId`. */
+/** The local copy of an event that a class member published. `id` is that of its document. */
 export interface SharedEvent extends EventContent {
   id: string;
   classKey: string;

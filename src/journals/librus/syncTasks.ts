@@ -3,7 +3,7 @@ import { once } from 'es-toolkit';
 import type { DateString, MessageFolder, Resource } from '../../domain/model';
 import type { StudentContext } from '../journalAdapter';
 import type { RecordBatch, ResourceTask, SyncTask } from '../syncTask';
-import { getIfOffered } from './api/responses';
+import { resolveIfOffered } from './api/responses';
 import { loadMessagePage } from './messages/messageList';
 import type { MessagesApi } from './messages/messagesApi';
 import { loadAgenda, loadMeetings } from './resources/agenda';
@@ -110,7 +110,7 @@ export function createSyncTasks(
   weekStarts: DateString[],
 ): SyncTask[] {
   const getAgenda = once(() => loadAgenda(context));
-  const loadNewMeetings = () => loadMeetings(context, () => getIfOffered(getAgenda()));
+  const loadNewMeetings = () => loadMeetings(context, () => resolveIfOffered(getAgenda()));
 
   const tasks: SyncTask[] = [
     ...weekStarts.map((weekStart) => createLessonsTask(context, weekStart)),

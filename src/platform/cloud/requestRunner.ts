@@ -8,7 +8,7 @@ export const REQUEST_TIMEOUT_MS = 20_000;
 /** The SDK cannot abort a request. One that is unanswered for this long is taken as lost. */
 export const LOST_WRITE_TIMEOUT_MS = 120_000;
 
-function rejectAfter<Result>(promise: Promise<Result>, timeoutMs: number): Promise<Result> {
+function addTimeout<Result>(promise: Promise<Result>, timeoutMs: number): Promise<Result> {
   return new Promise((resolve, reject) => {
     const timer = setTimeout(
       () => reject(new CloudError('unreachable', `No response within ${timeoutMs} ms`)),
@@ -24,7 +24,7 @@ export function createRequestRunner(signIn: () => Promise<string>) {
 
   async function runRequest<Result>(request: (uid: string) => Promise<Result>): Promise<Result> {
     try {
-      return await rejectAfter(signIn().then(request), REQUEST_TIMEOUT_MS);
+      return await addTimeout(signIn().then(request), REQUEST_TIMEOUT_MS);
     } catch (error) {
       throw toCloudError(error);
     }
@@ -43,7 +43,7 @@ export function createRequestRunner(signIn: () => Promise<string>) {
       await precedingWrites;
       if (isTimedOut) throw new CloudError('unreachable', 'The write timed out before it was sent');
       const response = write(uid);
-      writeInFlight = rejectAfter(response, LOST_WRITE_TIMEOUT_MS).catch(noop);
+      writeInFlight = addTimeout(response, LOST_WRITE_TIMEOUT_MS).catch(noop);
       return response;
     });
     earlierWrites = result.catch(() => {

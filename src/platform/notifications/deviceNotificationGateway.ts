@@ -33,7 +33,7 @@ async function getPermission(): Promise<NotificationPermission> {
 }
 
 /** Clears the stored tap, which would otherwise be reported again when the activity is recreated. */
-function takeTapUrl(response: Notifications.NotificationResponse | null): string | null {
+function consumeTapUrl(response: Notifications.NotificationResponse | null): string | null {
   Notifications.clearLastNotificationResponse();
   const deepLinkUrl = response?.notification.request.content.data?.deepLinkUrl;
   return typeof deepLinkUrl === 'string' ? deepLinkUrl : null;
@@ -74,10 +74,10 @@ export function createDeviceNotificationGateway(): NotificationGateway {
       const { status } = await Notifications.requestPermissionsAsync();
       return status === 'granted' ? 'granted' : 'denied';
     },
-    takeInitialTapUrl: async () => takeTapUrl(Notifications.getLastNotificationResponse()),
+    takeInitialTapUrl: async () => consumeTapUrl(Notifications.getLastNotificationResponse()),
     subscribeToTaps(listener) {
       const subscription = Notifications.addNotificationResponseReceivedListener((response) => {
-        const deepLinkUrl = takeTapUrl(response);
+        const deepLinkUrl = consumeTapUrl(response);
         if (deepLinkUrl) listener(deepLinkUrl);
       });
       return () => subscription.remove();

@@ -64,7 +64,9 @@ function AddSibling({ account }: { account: Account }) {
   const chosenCount = choice.chosenStudents.length;
   const { mutate, isPending } = useMutation({
     mutationFn: async () =>
-      accounts.startProfiles(await accounts.addSiblings(account.id, choice.chosenStudents)),
+      accounts.activateAndSyncProfiles(
+        await accounts.addSiblings(account.id, choice.chosenStudents),
+      ),
     onError: () => showToast(t('accounts.detail.saveFailed')),
   });
 

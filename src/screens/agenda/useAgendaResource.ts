@@ -3,18 +3,18 @@ import type { ResourceStatus } from '../../domain/sync/resourceStatus';
 
 const AGENDA_RESOURCES = ['tests', 'homework'] as const;
 
-function rankProblem(status: ResourceStatus): number {
+function getStatusSeverity(status: ResourceStatus): number {
   if (status.state === 'unavailable') return 0;
   if (status.state !== 'loaded') return 4;
   if (status.failureKind !== null) return 3;
   return status.hasUnreadableRecords ? 2 : 1;
 }
 
-/** The agenda shows two resources, and reports the state of the available one that fared worse. */
+/** The agenda shows two resources, and reports the state of the available one with the higher severity. */
 export function useAgendaResource() {
   const statuses = { tests: useResourceStatus('tests'), homework: useResourceStatus('homework') };
   const resource =
-    rankProblem(statuses.homework) > rankProblem(statuses.tests) ? 'homework' : 'tests';
+    getStatusSeverity(statuses.homework) > getStatusSeverity(statuses.tests) ? 'homework' : 'tests';
   const unavailableResources = AGENDA_RESOURCES.filter(
     (name) => statuses[name].state === 'unavailable',
   );

@@ -27,7 +27,7 @@ function SyncNotice() {
   // The screen has one banner for all children when the phone is offline.
   if (isEnrolled && (problem === null || problem === 'offline')) return null;
 
-  function formatMessage(): string {
+  function formatStatusMessage(): string {
     if (!isEnrolled) return t('family.enrolmentEnded');
     if (problem === 'needsRelogin') return t('family.needsRelogin');
     if (lastSyncAt === null) return t('family.syncFailed');
@@ -35,7 +35,7 @@ function SyncNotice() {
   }
 
   const variant = isEnrolled ? 'warning' : 'info';
-  return <Banner variant={variant} message={formatMessage()} className="mx-4 mb-3" />;
+  return <Banner variant={variant} message={formatStatusMessage()} className="mx-4 mb-3" />;
 }
 
 /** Today, tomorrow and, when tomorrow has no lessons, the next school day. */

@@ -18,7 +18,7 @@ const REASON_ICONS = {
   noLessons: 'celebration',
 } satisfies Record<string, IconName>;
 
-function getReason({ date, lessons, freeDay }: SchoolDay): keyof typeof REASON_ICONS {
+function getDayOffReason({ date, lessons, freeDay }: SchoolDay): keyof typeof REASON_ICONS {
   if (lessons.length > 0) return lessons.some(isLessonHeld) ? 'lessonsOver' : 'allCancelled';
   return !freeDay && isWeekend(toCalendarDate(date)) ? 'weekend' : 'noLessons';
 }
@@ -31,7 +31,7 @@ export function DayOffCard({ day }: { day: SchoolDay }) {
   const nextDay = useAppSelector((state) => selectNextSchoolDay(state, profileId, day.date));
   const nextBounds = nextDay && getDayBounds(nextDay);
   const { date, freeDay } = day;
-  const reason = getReason(day);
+  const reason = getDayOffReason(day);
 
   return (
     <HeroCard accessible className="gap-2">

@@ -64,7 +64,7 @@ export function useSignInFlow({ loginMethodId, reloginAccountId }: RootParams['L
 
   async function addStudents(account: PendingAccount, students: Student[]) {
     const hadProfiles = selectProfiles(store.getState()).length > 0;
-    await accounts.startProfiles(await accounts.addProfiles(account, students));
+    await accounts.activateAndSyncProfiles(await accounts.addProfiles(account, students));
     device.haptics.playLightImpact();
     allowLeaving();
     // With the first profile, the navigator opens Home by itself.

@@ -49,7 +49,7 @@ function SwitcherRows({ onClose }: { onClose: () => void }) {
     trailing: <ProfileStatusTag profile={profile} />,
   }));
 
-  function selectProfile(profileId: string) {
+  function switchProfile(profileId: string) {
     onClose();
     if (profileId === activeProfileId) return;
     device.haptics.playLightImpact();
@@ -70,7 +70,7 @@ function SwitcherRows({ onClose }: { onClose: () => void }) {
             <OptionRow
               option={option}
               isSelected={option.value === activeProfileId}
-              onPress={() => selectProfile(option.value)}
+              onPress={() => switchProfile(option.value)}
             />
           </Fragment>
         ))}

@@ -31,7 +31,7 @@ export function ThresholdsCard() {
     onPress: () => setDraftTexts(DEFAULT_GRADE_THRESHOLDS.map(formatAverage)),
   };
 
-  function editText(editedIndex: number, editedText: string) {
+  function setThresholdText(editedIndex: number, editedText: string) {
     setDraftTexts(texts.map((text, index) => (index === editedIndex ? editedText : text)));
   }
 
@@ -56,7 +56,7 @@ export function ThresholdsCard() {
             label={t('grades.thresholds.label', { grade: MIN_GRADE + 1 + index })}
             value={texts[index] ?? ''}
             error={error && t(`grades.errors.average.${error}`)}
-            onChange={(text) => editText(index, text)}
+            onChange={(text) => setThresholdText(index, text)}
           />
         ))}
         <Button

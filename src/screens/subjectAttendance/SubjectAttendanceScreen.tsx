@@ -8,7 +8,7 @@ import { useMarkSeenOnLeave } from '../../components/app/useMarkSeenOnLeave';
 import { getAttendanceLevel } from '../../components/attendance/attendanceAppearance';
 import { AttendanceEntryRow } from '../../components/attendance/AttendanceEntryRow';
 import { AttendanceHero } from '../../components/attendance/AttendanceHero';
-import { explainMargin } from '../../components/attendance/attendanceLabels';
+import { describeMarginWithRisk } from '../../components/attendance/attendanceLabels';
 import { ExplanationButton } from '../../components/attendance/ExplanationButton';
 import { UnexcusedBanner } from '../../components/attendance/UnexcusedBanner';
 import { ResourceListScreen } from '../../components/school/ResourceListScreen';
@@ -59,7 +59,7 @@ export function SubjectAttendanceScreen({ route }: RootScreenProps<'SubjectAtten
             {summary?.margin && (
               <Banner
                 variant={MARGIN_VARIANTS[getAttendanceLevel(summary.percentage)]}
-                message={explainMargin(summary.margin, t)}
+                message={describeMarginWithRisk(summary.margin, t)}
               />
             )}
             <UnexcusedBanner days={findUnexcusedAbsences(absences)} />

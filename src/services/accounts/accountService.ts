@@ -35,7 +35,7 @@ export function createAccountService(context: ServiceContext, dependencies: Acco
   }
 
   /** Activates the first of the profiles, and syncs all of them in the background. */
-  async function startProfiles(profileIds: string[]): Promise<void> {
+  async function activateAndSyncProfiles(profileIds: string[]): Promise<void> {
     if (profileIds[0]) await activateProfile(profileIds[0]);
     void refresh.refreshProfiles(profileIds, true);
   }
@@ -84,7 +84,7 @@ export function createAccountService(context: ServiceContext, dependencies: Acco
   return {
     ...createSignInService(context, vault, changeQueue),
     activateProfile,
-    startProfiles,
+    activateAndSyncProfiles,
     fetchSiblings,
     addSiblings,
     stopSyncing,

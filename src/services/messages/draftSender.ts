@@ -94,7 +94,10 @@ export function createDraftSender(
   }
 
   /** A call during another one for the same draft joins it. It never rejects. */
-  function runOnce(address: DraftAddress, operation: (draft: Draft) => Promise<SendOutcome>) {
+  function runDeduplicated(
+    address: DraftAddress,
+    operation: (draft: Draft) => Promise<SendOutcome>,
+  ) {
     return queryClient.fetchQuery({
       queryKey: getSendQueryKey(address),
       async queryFn(): Promise<SendOutcome> {
@@ -108,7 +111,7 @@ export function createDraftSender(
 
   /** Submits the stored draft at most once, and removes it when the journal has it. */
   function sendDraft(address: DraftAddress, { isResendConfirmed = false } = {}) {
-    return runOnce(address, async (draft) => {
+    return runDeduplicated(address, async (draft) => {
       if (!(await journalSync.checkIsOnline())) return { status: 'failed', failure: 'offline' };
       if (draft.unconfirmedAttempt) {
         const outcome = await resolveAttempt(draft, draft.unconfirmedAttempt);
@@ -121,7 +124,7 @@ export function createDraftSender(
 
   /** Looks for the draft's unconfirmed attempt in Sent, and submits nothing. */
   function checkDelivery(address: DraftAddress) {
-    return runOnce(address, async (draft) =>
+    return runDeduplicated(address, async (draft) =>
       draft.unconfirmedAttempt
         ? resolveAttempt(draft, draft.unconfirmedAttempt)
         : { status: 'failed', failure: 'rejected' },

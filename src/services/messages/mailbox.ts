@@ -24,7 +24,7 @@ export function createMailbox(
   journalSync: JournalSyncService,
 ) {
   /** A call with the `queryKey` of a running one joins it. It never rejects. */
-  function runOnce(queryKey: string[], request: () => Promise<RequestFailure | null>) {
+  function runDeduplicated(queryKey: string[], request: () => Promise<RequestFailure | null>) {
     return queryClient.fetchQuery({
       queryKey,
       queryFn: () => request().catch((error: unknown) => toJournalFailure(error).kind),
@@ -56,7 +56,9 @@ export function createMailbox(
 
   /** The only call that requests a body or marks a message as read. */
   function openMessage(profileId: string, messageId: string): Promise<RequestFailure | null> {
-    return runOnce(['message', profileId, messageId], () => fetchMessage(profileId, messageId));
+    return runDeduplicated(['message', profileId, messageId], () =>
+      fetchMessage(profileId, messageId),
+    );
   }
 
   /** Page offsets shift as messages arrive and are deleted, so a loaded page expires after a day. */
@@ -78,7 +80,7 @@ export function createMailbox(
   }
 
   async function fetchOlderPage(profileId: string, task: SyncTask) {
-    // A load without an earlier scope reports no changes, and old messages are not news.
+    // A load without an earlier scope reports no changes, and old messages must report none.
     deleteScope(profileId, task.scopeKey);
     await journalSync.loadOnDemand(profileId, task.scopeKey, () => [task]);
     const scope = selectScope(store.getState(), profileId, task.scopeKey);
@@ -108,7 +110,7 @@ export function createMailbox(
 
   /** Loads pages until one adds a message or none is left. */
   function loadOlderMessages(profileId: string, folder: MessageFolder) {
-    return runOnce(['olderMessages', profileId, folder], () =>
+    return runDeduplicated(['olderMessages', profileId, folder], () =>
       fetchOlderMessages(profileId, folder),
     );
   }

@@ -31,7 +31,7 @@ type ChangeCopies = [Change, ...Change[]];
 type ChangeGroup = [ChangeCopies, ...ChangeCopies[]];
 
 /** Equal for the copies of a change: those of twins, or of one child's two logins. */
-function getCopyKey(state: RootState, { profileId, recordId, summary }: Change): string {
+function getDeduplicationKey(state: RootState, { profileId, recordId, summary }: Change): string {
   const profile = selectProfile(state, profileId);
   const isClassWide = summary.kind === 'event' || summary.kind === 'lesson';
   const scopeKey = (isClassWide && profile?.classKey) || profile?.studentKey;
@@ -113,7 +113,7 @@ export function findChangeDeliveries(state: RootState, localizer: Localizer): De
     .reverse();
   const silentChanges = difference(pendingChanges, notifiableChanges);
 
-  const copies = groupByKey(notifiableChanges, (change) => getCopyKey(state, change));
+  const copies = groupByKey(notifiableChanges, (change) => getDeduplicationKey(state, change));
   const groups = groupByKey(
     [...copies.values()],
     (changes) => `${changes[0].summary.kind} ${getProfileIds(changes).join()}`,

@@ -30,12 +30,12 @@ export function createComputerLinkService({ device, store, persistence }: Servic
   const isUnlinkPending = () => store.getState().notificationLog.isUnlinkPending;
 
   /** A failed write is retried by the next save, and the server stays the source of the links. */
-  const saveState = () => persistence.saveUserData().catch(noop);
+  const saveLinkState = () => persistence.saveUserData().catch(noop);
 
   async function replaceLinks(links: BrowserLink[]): Promise<void> {
     if (isEqual(links, getLinks())) return;
     store.dispatch(browserLinksReplaced(links));
-    await saveState();
+    await saveLinkState();
   }
 
   /** Completes a pending unlink first, so that those browsers never receive anything again. */
@@ -45,7 +45,7 @@ export function createComputerLinkService({ device, store, persistence }: Servic
     if (isUnlinkPending()) {
       await cloud.unlinkAllBrowsers();
       store.dispatch(unlinkAllConfirmed());
-      await saveState();
+      await saveLinkState();
     }
     return cloud;
   }
@@ -78,7 +78,7 @@ export function createComputerLinkService({ device, store, persistence }: Servic
   async function unlinkAllBrowsers(): Promise<void> {
     if (getLinks().length === 0) return;
     store.dispatch(unlinkAllRequested());
-    await saveState();
+    await saveLinkState();
     await connectCloud().catch(noop);
   }
 

@@ -15,7 +15,7 @@ export interface NotificationContent {
   link: DeepLink;
 }
 
-/** Something that has to be handled exactly once. */
+/** A pending notification, which is committed exactly once. */
 export interface Delivery {
   profileIds: string[];
   /** Null when it is consumed silently. */
@@ -26,7 +26,7 @@ export interface Delivery {
   rollbackAction: UnknownAction;
 }
 
-/** The bookkeeping of a delivery that is recorded in the logs of `profiles`. */
+/** The actions of a delivery that is recorded in the logs of `profiles`. */
 export function createLogActions(
   profiles: readonly { id: string }[],
   handledFields: ProfileLog,

@@ -43,7 +43,7 @@ function findPendingNumber(state: RootState, profile: Profile): ProfileNumber[] 
   return isHandled ? [] : [{ profile, status: { ...status, timing: status.timing } }];
 }
 
-function createContent(
+function createLuckyNumberContent(
   numbers: [ProfileNumber, ...ProfileNumber[]],
   { t, formatShortDate }: Localizer,
 ): NotificationContent {
@@ -81,7 +81,7 @@ export function findLuckyNumberDeliveries(state: RootState, localizer: Localizer
         { luckyNumberDate: numbers[0].status.date },
         { luckyNumberDate: null },
       ),
-      content: isNotified ? createContent(numbers, localizer) : null,
+      content: isNotified ? createLuckyNumberContent(numbers, localizer) : null,
     };
   });
   return [...findFirstLoadDeliveries(state), ...deliveries];

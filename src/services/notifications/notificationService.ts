@@ -39,7 +39,7 @@ export function createNotificationService(
     });
   }
 
-  /** The user sleeps by the phone's clock, not by the school's. */
+  /** The window is in the phone's time zone, not the school's. */
   function isNightSilenceActive(): boolean {
     const { nightSilence, silenceFrom, silenceTo } = store.getState().settings;
     const localTime = format(Date.now(), 'HH:mm');

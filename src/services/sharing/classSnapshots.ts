@@ -9,7 +9,7 @@ import { trackSignIn } from './signInStatus';
 export interface ClassSnapshot {
   classKey: string;
   events: SharedEvent[];
-  /** The cloud user of this phone, whose events are not news. */
+  /** The cloud user of this phone, whose events are not reported as changes. */
   ownUid: string;
 }
 

@@ -79,7 +79,7 @@ function createCloudSharing(
     });
   }
 
-  function followActiveClass(): void {
+  function subscribeToActiveClass(): void {
     const profileId = selectActiveProfileId(store.getState());
     listener.setClassKey(profileId && selectSharingClassKey(store.getState(), profileId));
   }
@@ -90,7 +90,7 @@ function createCloudSharing(
   }
 
   function startListening(): () => void {
-    const unsubscribeFromStore = store.subscribe(followActiveClass);
+    const unsubscribeFromStore = store.subscribe(subscribeToActiveClass);
     const unsubscribeFromConnectivity = device.connectivity.subscribe((isOnline) => {
       if (isOnline) retryRequests();
     });
@@ -98,7 +98,7 @@ function createCloudSharing(
       const state = store.getState();
       if (state.status.isOnline && !selectIsSignInRefused(state)) retryRequests();
     }, RETRY_INTERVAL_MS);
-    followActiveClass();
+    subscribeToActiveClass();
     void sendQueue();
 
     return () => {

@@ -30,7 +30,7 @@ function reconcileMessages(profileId: string, bodies: MessageBody[]): AppThunk {
 }
 
 /** The journal can have listed a message as unread just before the user opened it. */
-function keepOpenedMessagesRead(
+function preserveReadFlags(
   batch: RecordBatch<Resource>,
   previousInbox: readonly Message[],
   inbox: readonly Message[],
@@ -90,7 +90,7 @@ export async function runTask(
     const loadedBatch = await runRequest(task.load);
     const batch =
       task.resource === 'inbox'
-        ? keepOpenedMessagesRead(loadedBatch, previousInbox, getInbox())
+        ? preserveReadFlags(loadedBatch, previousInbox, getInbox())
         : loadedBatch;
     store.dispatch(storeBatch(profileId, task, batch));
     const fieldPaths = uniq(batch.unreadableRecords.map(({ fieldPath }) => fieldPath));

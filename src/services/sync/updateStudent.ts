@@ -33,7 +33,7 @@ export function updateStudent(profileId: string, student: Student): AppThunk {
         dispatch(changesSeen({ profileId, kind }));
     }
     if (!isSameClass) {
-      // The new class's first load is not news, and its subjects and teachers have new ids.
+      // The new class's first load reports no changes, and its subjects and teachers have new ids.
       dispatch(mergeCollection(profileId, 'scopes', [], { isRemovable: () => true }));
       dispatch(mergeCollection(profileId, 'lookups', [], { isRemovable: () => true }));
       dispatch(profileUpdated({ profileId, fields: { manualRegisterNumber: null } }));

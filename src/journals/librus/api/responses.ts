@@ -45,7 +45,7 @@ export function isLoginRedirect(response: TextResponse): boolean {
 }
 
 /** Resolves to null when the school or the role does not offer the resource. */
-export async function getIfOffered<T>(request: Promise<T>): Promise<T | null> {
+export async function resolveIfOffered<T>(request: Promise<T>): Promise<T | null> {
   try {
     return await request;
   } catch (error) {

@@ -43,7 +43,7 @@ export function createRenewableSession({
     }
   }
 
-  function shareRenewal() {
+  function startOrJoinRenewal() {
     if (!isRenewing) latestRenewal = performRenewal();
     return latestRenewal;
   }
@@ -51,7 +51,7 @@ export function createRenewableSession({
   return {
     async send(sendRequest, isExpired) {
       let hasNewSession = isRenewing || renewedAt === null || Date.now() - renewedAt > maxAgeMs;
-      if (hasNewSession) await shareRenewal();
+      if (hasNewSession) await startOrJoinRenewal();
 
       for (;;) {
         const renewalBeforeRequest = latestRenewal;
@@ -60,7 +60,7 @@ export function createRenewableSession({
 
         const isRenewedByAnotherRequest = latestRenewal !== renewalBeforeRequest;
         if (hasNewSession && !isRenewedByAnotherRequest) return response;
-        await (isRenewedByAnotherRequest ? latestRenewal : shareRenewal());
+        await (isRenewedByAnotherRequest ? latestRenewal : startOrJoinRenewal());
         hasNewSession = true;
       }
     },

@@ -16,7 +16,7 @@ import { parseRows } from '../../parseResponse';
 import type { DataApi } from '../api/dataApi';
 import { PRIORITY } from '../api/priority';
 import { getRawRows } from '../api/recordList';
-import { getIfOffered, hasErrorKind } from '../api/responses';
+import { resolveIfOffered, hasErrorKind } from '../api/responses';
 import { getStartYear } from '../schoolYear';
 import type { LookupEntries, LookupTable, OptionalId } from './lookupTable';
 
@@ -55,7 +55,7 @@ export function createLookupLoader(
 ): LookupLoader {
   const refreshes = new Map<string, Promise<void>>();
   const requestJson = memoize((path: string) =>
-    getIfOffered(dataApi.requestJson(path, { priority: PRIORITY.firstScreen })),
+    resolveIfOffered(dataApi.requestJson(path, { priority: PRIORITY.firstScreen })),
   );
 
   /** Ids can be reused in a new school year, so an earlier year's table is ignored. */

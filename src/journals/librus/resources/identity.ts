@@ -12,7 +12,7 @@ import {
   refSchema,
   timeSchema,
 } from '../api/fields';
-import { getIfOffered } from '../api/responses';
+import { resolveIfOffered } from '../api/responses';
 import { createUnsupportedError } from '../auth/loginErrors';
 
 const PARENT_GROUP_IDS = [5, 6];
@@ -70,11 +70,11 @@ export type Identity = Awaited<ReturnType<typeof fetchIdentity>>;
 
 async function fetchUser(dataApi: DataApi, userId: string) {
   const path = `Users/${encodeURIComponent(userId)}`;
-  return (await getIfOffered(fetchValue(dataApi, path, userSchema, 'Users')))?.User ?? null;
+  return (await resolveIfOffered(fetchValue(dataApi, path, userSchema, 'Users')))?.User ?? null;
 }
 
 async function fetchSchool(dataApi: DataApi) {
-  const response = await getIfOffered(fetchValue(dataApi, 'Schools', schoolSchema));
+  const response = await resolveIfOffered(fetchValue(dataApi, 'Schools', schoolSchema));
   if (response) return response.School;
   const { SchoolId } = await fetchValue(dataApi, 'Auth/TokenInfo', tokenSchoolSchema);
   return { Id: SchoolId, Name: null };
@@ -83,13 +83,15 @@ async function fetchSchool(dataApi: DataApi) {
 /** `Me` can omit the class, so it is requested anyway; only an expected class can fail. */
 async function fetchClass(dataApi: DataApi, isExpected: boolean) {
   const request = fetchValue(dataApi, 'Classes', classSchema);
-  return (await (isExpected ? getIfOffered(request) : request.catch(() => null)))?.Class ?? null;
+  return (
+    (await (isExpected ? resolveIfOffered(request) : request.catch(() => null)))?.Class ?? null
+  );
 }
 
 /** A preschool login is refused both attendance and grades; a school can disable just one. */
-async function checkMessagesOnly(dataApi: DataApi): Promise<boolean> {
+async function checkIsMessagesOnly(dataApi: DataApi): Promise<boolean> {
   const isRefused = async (path: string) =>
-    (await getIfOffered(dataApi.requestJson(path)).catch(() => undefined)) === null;
+    (await resolveIfOffered(dataApi.requestJson(path)).catch(() => undefined)) === null;
   return (await isRefused('Attendances/Types')) && isRefused('Grades/Categories');
 }
 
@@ -117,7 +119,7 @@ export async function fetchIdentity(dataApi: DataApi) {
       fetchUser(dataApi, userId).catch(() => null),
       fetchValue(dataApi, 'Units', unitsSchema).catch(() => null),
       fetchValue(dataApi, 'GradingSystem', gradingSystemSchema).catch(() => null),
-      checkMessagesOnly(dataApi),
+      checkIsMessagesOnly(dataApi),
       fetchFormTutor().catch(() => null),
     ]);
 

@@ -19,7 +19,7 @@ export const PORTAL_SCRIPT = `
   var isPortal = location.origin === '${PORTAL_ORIGIN}';
   var path = location.pathname.toLowerCase();
 
-  function readAccess(page) {
+  function readAccessPayload(page) {
     var input = page.querySelector('#ap');
     return input && input.value;
   }
@@ -32,7 +32,7 @@ export const PORTAL_SCRIPT = `
     fetch('${ACCESS_PATH}')
       .then(function (response) { return response.text(); })
       .then(function (html) {
-        var access = readAccess(new DOMParser().parseFromString(html, 'text/html'));
+        var access = readAccessPayload(new DOMParser().parseFromString(html, 'text/html'));
         if (!access) return;
         if (path.indexOf('${CONSENT_PATH}') === 0 && isConsentPending(access)) {
           setTimeout(returnWhenSignedIn, ${CONSENT_POLL_INTERVAL_MS});
@@ -42,7 +42,7 @@ export const PORTAL_SCRIPT = `
       });
   }
 
-  var access = readAccess(document);
+  var access = readAccessPayload(document);
   if (!access) {
     if (isPortal && path !== '${ACCESS_PATH}' && path.indexOf('/logowanie') !== 0) returnWhenSignedIn();
   } else if (isPortal && isConsentPending(access) && !sessionStorage.getItem('isConsentShown')) {

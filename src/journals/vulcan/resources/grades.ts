@@ -51,7 +51,7 @@ export function isDescriptive(value: string): boolean {
   return value.length > MAX_MARK_LENGTH && parseGradeValue(value) === null;
 }
 
-function readValue(row: GradeRow): GradeValue {
+function parseRowValue(row: GradeRow): GradeValue {
   const { Content, ContentRaw, Value, Numerator, Denominator } = row;
   const value = Content || (row.Comment ?? '');
   const uncounted = { value, numeric: null, points: null };
@@ -76,7 +76,7 @@ function readValue(row: GradeRow): GradeValue {
 
 export function toGrade(row: GradeRow, { period, schoolYear, idPrefix }: GradeScope): Grade {
   const { Column } = row;
-  const gradeValue = readValue(row);
+  const gradeValue = parseRowValue(row);
   const categoryName = Column.Category?.Name;
   return {
     id: idPrefix + row.Id,

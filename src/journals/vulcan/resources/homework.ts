@@ -57,10 +57,10 @@ export function createHomeworkTasks(client: PupilClient): ResourceTask<'homework
   const yearRange = getYearRange(context);
   const syncWindows = splitSchoolYear(context, addDaysToDate(context.today, -RECENT_DAY_COUNT));
   const recentWindow = syncWindows.find(({ name }) => name === 'recent');
-  const isRecent = (homework: JournalEvent) =>
+  const isInRecentWindow = (homework: JournalEvent) =>
     recentWindow !== undefined && areBothDatesInRange(homework, recentWindow);
-  const isEarlier = (homework: JournalEvent) =>
-    !isRecent(homework) && isDateInRange(homework.date, yearRange);
+  const isInEarlierWindow = (homework: JournalEvent) =>
+    !isInRecentWindow(homework) && isDateInRange(homework.date, yearRange);
 
   return syncWindows.map((syncWindow) => ({
     resource: 'homework',
@@ -72,7 +72,7 @@ export function createHomeworkTasks(client: PupilClient): ResourceTask<'homework
         query: toRangeQuery({ startDate: syncWindow.startDate, endDate: yearRange.endDate }),
       });
       const list = parseListById(homeworkSchema, rowList, 'Homework', ID_PREFIX);
-      const isCovered = syncWindow === recentWindow ? isRecent : isEarlier;
+      const isCovered = syncWindow === recentWindow ? isInRecentWindow : isInEarlierWindow;
       return createBatch(list, list.rows.map(toHomework), isCovered);
     },
   }));

@@ -57,7 +57,7 @@ const ENTRY_CATEGORIES = defineTextTable('BehaviourGrades/Points/Categories', 'C
 const ENTRY_COMMENTS = defineTextTable('BehaviourGrades/Points/Comments', 'Comments', 'Text');
 
 /** The behaviour grade of the second term is the annual one. */
-function getKind(term: TermNumber, isProposal: boolean): GradeKind {
+function getGradeKind(term: TermNumber, isProposal: boolean): GradeKind {
   if (term === 1) return isProposal ? 'semesterProposed' : 'semester';
   return isProposal ? 'proposed' : 'final';
 }
@@ -97,7 +97,7 @@ export async function loadBehaviourGrades(context: TaskContext): Promise<RecordB
     (row, id): Grade => ({
       ...mapSharedFields(row, id),
       value: requireEntry(types, row.GradeType, 'GradeType'),
-      kind: getKind(row.Semester, row.IsProposal),
+      kind: getGradeKind(row.Semester, row.IsProposal),
     }),
     context.isInOpenYear,
   );

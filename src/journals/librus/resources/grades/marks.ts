@@ -32,7 +32,7 @@ const MARK_CATEGORIES = defineLookupTable(
 
 const MARK_COMMENTS = defineTextTable('Grades/Comments', 'Comments', 'Text');
 
-function getKind(row: z.infer<typeof markSchema>): GradeKind {
+function getGradeKind(row: z.infer<typeof markSchema>): GradeKind {
   if (row.IsFinalProposition) return 'proposed';
   if (row.IsFinal) return 'final';
   if (row.IsSemesterProposition) return 'semesterProposed';
@@ -55,7 +55,7 @@ export async function loadMarks(context: TaskContext): Promise<RecordBatch<'grad
   return createBatch(
     list,
     (row, id): Grade => {
-      const kind = getKind(row);
+      const kind = getGradeKind(row);
       const isAveraged = kind === 'normal' && row.IsConstituent;
       return {
         ...mapSharedFields(row, id),
