@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { compact, memoize } from 'es-toolkit';
 import { ICalCalendar, type ICalEventData, ICalEventStatus } from 'ical-generator';
 
@@ -15,7 +16,7 @@ import { addDaysToDate, toTimestamp } from './schoolTime';
 import { joinLines } from './text';
 import { getSchoolDay, isLessonHeld, type Timetable } from './timetable/schoolDay';
 
-const DEFAULT_EVENT_DURATION_MS = 45 * 60 * 1000;
+const DEFAULT_EVENT_DURATION_MS = 45 * millisecondsInMinute;
 
 export interface CalendarLabels {
   calendarName: string;

@@ -1,4 +1,5 @@
 import { millisecondsInMinute } from 'date-fns/constants';
+import { noop } from 'es-toolkit';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
@@ -37,7 +38,7 @@ export function useForegroundTasks(services: Services): void {
 
   useEffect(() => {
     // The system can deny background work; the foreground timer still runs.
-    device.backgroundScheduler.setSyncInterval(backgroundIntervalMinutes).catch(() => undefined);
+    device.backgroundScheduler.setSyncInterval(backgroundIntervalMinutes).catch(noop);
   }, [device, backgroundIntervalMinutes]);
 
   useEffect(() => {

@@ -1,4 +1,5 @@
 import { concatBytes } from '@noble/hashes/utils.js';
+import { noop } from 'es-toolkit';
 import { fetch } from 'expo/fetch';
 
 import { ResponseTooLargeError, type SendOptions, type SendRequest } from './sendRequest';
@@ -19,7 +20,7 @@ async function readBody(
 ): Promise<Uint8Array> {
   const reader = stream.getReader();
   // expo/fetch never ends the stream of a connection that failed before the first read.
-  const cancelReader = () => void reader.cancel().catch(() => undefined);
+  const cancelReader = () => void reader.cancel().catch(noop);
   signal.addEventListener('abort', cancelReader);
 
   try {

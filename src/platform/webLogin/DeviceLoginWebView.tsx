@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import { useEffect } from 'react';
 import { Platform, TurboModuleRegistry, type TurboModule } from 'react-native';
 import { WebView } from 'react-native-webview';
@@ -11,7 +12,7 @@ interface NetworkingModule extends TurboModule {
 /** On Android, `incognito` clears cookies only at the start. Networking shares that cookie store. */
 function clearAndroidCookies() {
   if (Platform.OS !== 'android') return;
-  TurboModuleRegistry.getEnforcing<NetworkingModule>('Networking').clearCookies(() => undefined);
+  TurboModuleRegistry.getEnforcing<NetworkingModule>('Networking').clearCookies(noop);
 }
 
 export function DeviceLoginWebView(props: LoginWebViewProps) {

@@ -1,3 +1,5 @@
+import { noop } from 'es-toolkit';
+
 import type { Account } from '../../domain/model';
 import { isLoginRefusal } from '../../domain/sync/failures';
 import type { JournalAdapter, JournalSession, StudentContext } from '../../journals/journalAdapter';
@@ -55,7 +57,7 @@ export function createSessionPool(dependencies: SessionPoolDependencies): Sessio
         if (!isOpen() || secrets[name] === value) return;
         secrets[name] = value;
         // The cost of a lost cookie is one more session renewal.
-        await vault.saveSecrets(account.id, secrets).catch(() => undefined);
+        await vault.saveSecrets(account.id, secrets).catch(noop);
       },
     });
   }

@@ -1,4 +1,4 @@
-import { mapValues, uniqBy } from 'es-toolkit';
+import { mapValues, noop, uniqBy } from 'es-toolkit';
 
 import { COLLECTION_NAMES, type Collections } from '../../domain/sync/collections';
 import type { KeyValueStorage } from '../../platform/storage/keyValueStorage';
@@ -47,7 +47,7 @@ export function createJournalCache(storage: KeyValueStorage, initialKeys: readon
       await saveCollection(storage, profileId, 'scopes', scopes, storedJournal.scopes)
         .then(() => storage.multiRemove(corruptKeys))
         // The next start finds the same keys and tries again.
-        .catch(() => undefined);
+        .catch(noop);
     }
 
     savedJournals.set(profileId, storedJournal);

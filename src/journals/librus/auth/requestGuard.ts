@@ -1,3 +1,5 @@
+import { millisecondsInHour } from 'date-fns/constants';
+
 import type { ClientResponse } from '../../http/httpClient';
 import type { JournalError } from '../../journalError';
 import { createStatusError, hasErrorKind } from '../api/responses';
@@ -9,7 +11,7 @@ export interface RequestGuard {
   watchLogin<T>(login: Promise<T>): Promise<T>;
 }
 
-const MAX_RETRY_DELAY_MS = 60 * 60 * 1000;
+const MAX_RETRY_DELAY_MS = millisecondsInHour;
 
 /** `Retry-After` holds a number of seconds or an HTTP date. */
 function getRetryDelayMs(retryAfter = ''): number {

@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { uniqBy } from 'es-toolkit';
 import { CookieJar } from 'tough-cookie';
 import { z } from 'zod';
@@ -9,7 +10,7 @@ import type { DownloadOptions, DownloadResult } from '../../journalAdapter';
 import { JournalError } from '../../journalError';
 import { createListSchema, optionalTextSchema } from '../schemas/fields';
 
-const DOWNLOAD_TIMEOUT_MS = 5 * 60_000;
+const DOWNLOAD_TIMEOUT_MS = 5 * millisecondsInMinute;
 
 /** The storage provider asks for its own sign-in, which only a browser can display. */
 const SIGN_IN_STATUSES = [401, 403];
