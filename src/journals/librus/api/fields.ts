@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { joinNames } from '../../personName';
+
 const DATE_PATTERN = /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
 const DECIMAL_PATTERN = /^[+-]?\d+([.,]\d+)?$/;
 const TRUE_VALUES: unknown[] = [true, 'true', 1, '1'];
@@ -70,11 +72,6 @@ export const termSchema = numberSchema.pipe(z.literal([1, 2]));
 
 export const personNameShape = { FirstName: optionalTextSchema, LastName: optionalTextSchema };
 
-/** Office and administrator accounts lack one or both parts of a name. */
-export function joinName(firstName: string | null, lastName: string | null): string | null {
-  return [firstName, lastName].filter(Boolean).join(' ') || null;
-}
-
 export const personNameSchema = z
   .object(personNameShape)
-  .transform((person) => joinName(person.FirstName, person.LastName));
+  .transform((person) => joinNames(person.FirstName, person.LastName));

@@ -2,7 +2,8 @@ import { z } from 'zod';
 
 import type { Message, MessageBody } from '../../../domain/model';
 import { parseValue } from '../../parseResponse';
-import { flagSchema, idSchema, joinName, optionalTextSchema } from '../api/fields';
+import { joinNames } from '../../personName';
+import { flagSchema, idSchema, optionalTextSchema } from '../api/fields';
 import { createMessageAttachment } from '../attachments';
 import { FOLDER_PATHS, getSenderName, senderSchema } from './messageList';
 import { fetchWithArchiveFallback, type MessagesApi } from './messagesApi';
@@ -10,7 +11,7 @@ import { parseMessageText } from './messageText';
 
 const receiverSchema = z
   .object({ firstName: optionalTextSchema, lastName: optionalTextSchema, name: optionalTextSchema })
-  .transform((receiver) => joinName(receiver.firstName, receiver.lastName) ?? receiver.name);
+  .transform((receiver) => joinNames(receiver.firstName, receiver.lastName) ?? receiver.name);
 
 const messageDetailSchema = z.object({
   data: senderSchema.extend({

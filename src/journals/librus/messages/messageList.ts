@@ -4,12 +4,12 @@ import { z } from 'zod';
 import type { Message, MessageFolder } from '../../../domain/model';
 import { createPreview } from '../../../domain/richText';
 import type { StudentContext } from '../../journalAdapter';
+import { joinNames } from '../../personName';
 import type { RecordBatch } from '../../syncTask';
 import {
   dateTimeSchema,
   flagSchema,
   idSchema,
-  joinName,
   numberSchema,
   optionalTextSchema,
 } from '../api/fields';
@@ -52,12 +52,12 @@ const totalSchema = z.object({ total: numberSchema });
 
 /** `senderName` puts the surname first, unlike every other name in the app. */
 export function getSenderName(sender: z.infer<typeof senderSchema>): string {
-  return joinName(sender.senderFirstName, sender.senderLastName) ?? sender.senderName ?? '';
+  return joinNames(sender.senderFirstName, sender.senderLastName) ?? sender.senderName ?? '';
 }
 
 function mapMessage(row: MessageRow, id: string, folder: MessageFolder, ownName: string): Message {
   const isSent = folder === 'sent';
-  const receiverName = joinName(row.receiverFirstName, row.receiverLastName) ?? row.receiverName;
+  const receiverName = joinNames(row.receiverFirstName, row.receiverLastName) ?? row.receiverName;
   return {
     id,
     folder,

@@ -2,7 +2,7 @@ import { createClassKey } from '../../../domain/classKey';
 import { hashParts } from '../../../domain/hash';
 import { RESOURCES, type Resource, type SchoolYear, type Student } from '../../../domain/model';
 import { addDaysToDate, getToday } from '../../../domain/schoolTime';
-import { joinName } from '../api/fields';
+import { joinNames } from '../../personName';
 import { getStartYear } from '../schoolYear';
 import { getStudentReference, type StudentReference } from '../studentReference';
 import type { Identity } from './identity';
@@ -60,7 +60,7 @@ export function mapStudent(
 ): Student {
   const { me, user, school, schoolClass, gradingSystem, formTutor } = identity;
   const schoolYear = mapSchoolYear(schoolClass);
-  const accountHolderName = joinName(me.Account.FirstName, me.Account.LastName);
+  const accountHolderName = joinNames(me.Account.FirstName, me.Account.LastName);
 
   return {
     studentKey: hashParts(SYSTEM_TYPE, school.Id, me.Account.UserId),
@@ -80,7 +80,7 @@ export function mapStudent(
       }),
     registerNumber: (user ? user.ClassRegisterNumber : previous?.registerNumber) ?? null,
     formTutorName: formTutor
-      ? joinName(formTutor.FirstName, formTutor.LastName)
+      ? joinNames(formTutor.FirstName, formTutor.LastName)
       : (previous?.formTutorName ?? null),
     schoolYear,
     isEnrolled: true,

@@ -7,6 +7,7 @@ import type { SignInResult } from '../../journalAdapter';
 import { JournalError } from '../../journalError';
 import type { LoginValues, WebLoginMethod } from '../../loginMethod';
 import { parseJson, parseValue } from '../../parseResponse';
+import { joinNames } from '../../personName';
 import type { ApiDependencies } from '../api/apiClient';
 import {
   createTenantUrl,
@@ -16,7 +17,7 @@ import {
   TENANT_PATTERN,
 } from '../api/hosts';
 import { createStatusError, STATUS_CODES, type ApiResponse } from '../api/response';
-import { createListSchema, joinNames, optionalTextSchema } from '../schemas/fields';
+import { createListSchema, optionalTextSchema } from '../schemas/fields';
 import { createNoStudentError, registerDevice } from './deviceRegistration';
 import { ACCESS_PATH, CONSENT_PATH, PORTAL_SCRIPT } from './portalScript';
 import { TERMS_NOTICE } from './termsNotice';

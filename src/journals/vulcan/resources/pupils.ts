@@ -9,11 +9,12 @@ import {
   type Student,
 } from '../../../domain/model';
 import { parseRows, parseValue, type ParsedRows } from '../../parseResponse';
+import { joinNames } from '../../personName';
 import { PRIORITIES, type ApiClient } from '../api/apiClient';
 import { normalizeUnitUrl, SYSTEM_TYPE } from '../api/hosts';
 import type { PupilReference } from '../api/pupilClient';
 import { dateSchema, withLegacyNames } from '../schemas/dates';
-import { createListSchema, joinNames, optionalTextSchema } from '../schemas/fields';
+import { createListSchema, optionalTextSchema } from '../schemas/fields';
 import { parseBoxName, toFirstNameOrder } from './boxName';
 import { createSchoolYear, periodRowSchema, selectCurrentPeriods } from './schoolYear';
 

@@ -1,7 +1,8 @@
-import { compact, uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit';
 import { z } from 'zod';
 
 import { joinLines } from '../../../domain/text';
+import { joinNames } from '../../personName';
 import { timeSchema } from './dates';
 
 /** Trimmed text, or null when the field is blank, null or absent. */
@@ -16,10 +17,6 @@ export function createListSchema<Item>(itemSchema: z.ZodType<Item>) {
     .array(itemSchema)
     .nullish()
     .transform((items) => items ?? []);
-}
-
-export function joinNames(...names: (string | null | undefined)[]): string | null {
-  return compact(names).join(' ').trim() || null;
 }
 
 export function joinDistinctLines(...texts: (string | null | undefined)[]): string | null {

@@ -1,12 +1,12 @@
 import { z } from 'zod';
 
 import type { Grade } from '../../../../domain/model';
+import { joinNames } from '../../../personName';
 import type { RecordBatch } from '../../../syncTask';
 import { fetchValue } from '../../api/dataApi';
 import {
   datePartSchema,
   idSchema,
-  joinName,
   numberSchema,
   optionalTextSchema,
   personNameShape,
@@ -55,7 +55,7 @@ const USERS_BY_LID: LookupTable<string | null> = {
   isQueryableById: false,
   rowSchema: z
     .object({ AccountId: idSchema, ...personNameShape })
-    .transform((user) => [user.AccountId, joinName(user.FirstName, user.LastName)]),
+    .transform((user) => [user.AccountId, joinNames(user.FirstName, user.LastName)]),
 };
 
 const STUDENT_LID_CACHE_NAME = 'studentLid';
