@@ -5,16 +5,19 @@ import { LIBRUS_LOGINS } from '../dev/journals/librus/testLogins';
 import { fakeComponents } from '../test/fakes/fakeComponents';
 import { createFakeDevice } from '../test/fakes/fakeDevice';
 import { installSchoolDayClock } from '../test/support/clock';
-import { openTab, pressControl, renderApp, setIsOnline, syncApp } from '../test/support/renderApp';
-import { createTestPhone } from '../test/support/testPhone';
+import {
+  openTab,
+  pressControl,
+  renderSignedInApp,
+  setIsOnline,
+  syncApp,
+} from '../test/support/renderApp';
 import { App } from './App';
 
 installSchoolDayClock();
 
 async function openSignedInApp() {
-  const phone = await createTestPhone();
-  await phone.signIn(LIBRUS_LOGINS.parent);
-  await renderApp(phone);
+  const { phone } = await renderSignedInApp(LIBRUS_LOGINS.parent);
   await openTab('Grades');
   return phone;
 }

@@ -80,7 +80,7 @@ it('shows the next school day, with its date, in a two-week break', async () => 
 });
 
 it('loads the chosen profile when it is not the active one', async () => {
-  const { phone, profileIds } = await createSyncedPhone({}, LIBRUS_LOGINS.konto);
+  const { phone, profileIds } = await createSyncedPhone({ login: LIBRUS_LOGINS.konto });
   changeSettings(phone, { widgetProfileId: profileIds[1], language: 'pl' });
   await phone.services.persistence.saveUserData();
   const tree = await drawWidget((await phone.restart()).device);
@@ -140,7 +140,7 @@ it('says so when no later lesson is stored', async () => {
 });
 
 it('says so when the journal has no timetable', async () => {
-  const { phone } = await createSyncedPhone({}, LIBRUS_LOGINS.preschool);
+  const { phone } = await createSyncedPhone({ login: LIBRUS_LOGINS.preschool });
   expect(getTexts(await drawWidget(phone.device))).toContain('Timetable not available');
 });
 

@@ -10,6 +10,7 @@ import {
   openLink,
   pressControl,
   renderApp,
+  renderSignedInApp,
   setIsOnline,
   syncApp,
   typeText,
@@ -28,9 +29,7 @@ async function openFreshApp() {
 }
 
 async function openProfile(login, phoneOptions = {}) {
-  const phone = await createTestPhone(phoneOptions);
-  const [profileId] = await phone.signIn(login);
-  await renderApp(phone);
+  const { phone, profileId } = await renderSignedInApp(login, phoneOptions);
   await openLink(phone, { target: 'profile', profileId });
   return { phone, profileId };
 }
@@ -98,9 +97,7 @@ describe('adding an account', () => {
   });
 
   it('submits once on a double tap, and opens Home for the only student', async () => {
-    const phone = await createTestPhone();
-    await phone.signIn(VULCAN_LOGINS.token);
-    await renderApp(phone);
+    const { phone } = await renderSignedInApp(VULCAN_LOGINS.token);
     await pressControl(/^Switch profile/);
     await pressControl('Add profile');
     await pressControl(/LIBRUS Synergia/);
@@ -200,9 +197,7 @@ describe('the switcher', () => {
 
 describe('a profile', () => {
   it('syncs again after a re-login with the prefilled login', async () => {
-    const phone = await createTestPhone();
-    await phone.signIn(LIBRUS_LOGINS.parent);
-    await renderApp(phone);
+    const { phone } = await renderSignedInApp(LIBRUS_LOGINS.parent);
     phone.journals.librus.getStudent('zofia').revokeAccess();
     await syncApp(phone);
 

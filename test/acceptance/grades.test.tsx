@@ -3,8 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { LIBRUS_LOGINS } from '../../dev/journals/librus/testLogins';
 import { VULCAN_LOGINS } from '../../dev/journals/vulcan/testLogins';
 import { installSchoolDayClock } from '../support/clock';
-import { openTab, pressControl, renderApp, typeText } from '../support/renderApp';
-import { createTestPhone } from '../support/testPhone';
+import { openTab, pressControl, renderSignedInApp, typeText } from '../support/renderApp';
 
 installSchoolDayClock();
 
@@ -13,9 +12,7 @@ describe.each([
   { name: 'VULCAN', login: VULCAN_LOGINS.student },
 ])('grades from $name', ({ login }) => {
   beforeEach(async () => {
-    const phone = await createTestPhone();
-    await phone.signIn(login);
-    await renderApp(phone);
+    await renderSignedInApp(login);
     await openTab('Grades');
   });
 

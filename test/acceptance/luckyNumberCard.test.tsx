@@ -2,16 +2,13 @@ import { screen } from '@testing-library/react-native';
 
 import { LIBRUS_LOGINS } from '../../dev/journals/librus/testLogins';
 import { installSchoolDayClock, setClock } from '../support/clock';
-import { renderApp, syncApp } from '../support/renderApp';
+import { renderApp, renderSignedInApp, syncApp } from '../support/renderApp';
 import { createTestPhone } from '../support/testPhone';
 
 installSchoolDayClock();
 
 it('Acceptance 12: hides the Home card for a journal without lucky numbers', async () => {
-  const phone = await createTestPhone();
-  await phone.signIn(LIBRUS_LOGINS.noLuckyNumbers);
-
-  await renderApp(phone);
+  await renderSignedInApp(LIBRUS_LOGINS.noLuckyNumbers);
 
   expect(screen.getByRole('button', { name: /^Unread messages/ })).toBeOnTheScreen();
   expect(screen.queryByText(/lucky/i)).toBeNull();
@@ -30,9 +27,7 @@ it('Acceptance 12: shows the Home card for a journal with lucky numbers', async 
 
 it('Acceptance 12: labels Monday’s own number as tomorrow’s on Sunday', async () => {
   setClock('2027-01-17 18:00');
-  const phone = await createTestPhone();
-  const [profileId] = await phone.signIn(LIBRUS_LOGINS.parent);
-  await renderApp(phone);
+  const { phone, profileId } = await renderSignedInApp(LIBRUS_LOGINS.parent);
 
   const number = Number(phone.getProfile(profileId).registerNumber);
   phone.journals.librus.getStudent('zofia').setLuckyNumber({ date: '2027-01-18', number });

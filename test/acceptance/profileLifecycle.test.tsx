@@ -81,7 +81,7 @@ it('returns the timetable to the current week when its week has passed', async (
 });
 
 it('offers a way back from an open screen whose profile has been removed', async () => {
-  const { phone, profileIds } = await createSyncedPhone({}, LIBRUS_LOGINS.konto);
+  const { phone, profileIds } = await createSyncedPhone({ login: LIBRUS_LOGINS.konto });
   await renderApp(phone);
   await openLink(phone, { target: 'comments' });
 

@@ -1,10 +1,11 @@
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { delay } from 'es-toolkit';
 
+import type { TestLogin } from '../../dev/journals/fakeJournal';
 import { App } from '../../src/App';
 import { formatDeepLink, type DeepLink } from '../../src/domain/deepLink';
 import { fakeComponents } from '../fakes/fakeComponents';
-import type { TestPhone } from './testPhone';
+import { createTestPhone, type TestPhone, type TestPhoneOptions } from './testPhone';
 
 const FRAME_DURATION_MS = 16;
 
@@ -44,6 +45,14 @@ export async function renderApp(phone: TestPhone) {
   await waitFor(() => expect(screen.toJSON()).not.toBeNull());
   await waitUntilIdle(phone);
   return view;
+}
+
+/** Opens the app on a new phone, after the first sync of `login`. */
+export async function renderSignedInApp(login: TestLogin, options?: TestPhoneOptions) {
+  const phone = await createTestPhone(options);
+  const [profileId] = await phone.signIn(login);
+  await renderApp(phone);
+  return { phone, profileId };
 }
 
 /** Presses the element with that role and accessible name, once it appears. */

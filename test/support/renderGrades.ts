@@ -5,17 +5,14 @@ import type { TestLogin } from '../../dev/journals/fakeJournal';
 import type { Grade } from '../../src/domain/model';
 import { collectionsReplaced } from '../../src/store/journal/journalSlice';
 import { createGrade } from './records';
-import { openTab, renderApp } from './renderApp';
-import { createTestPhone } from './testPhone';
+import { openTab, renderSignedInApp } from './renderApp';
 
 /** Opens the Grades tab. With `grades`, they replace the synced ones until the next sync. */
 export async function renderGrades(
   grades?: Partial<Grade>[],
   login: TestLogin = LIBRUS_LOGINS.parent,
 ) {
-  const phone = await createTestPhone();
-  const [profileId] = await phone.signIn(login);
-  await renderApp(phone);
+  const { phone, profileId } = await renderSignedInApp(login);
   if (grades) {
     const collections = { grades: grades.map((overrides) => createGrade(overrides)) };
     await act(async () => phone.store.dispatch(collectionsReplaced({ profileId, collections })));

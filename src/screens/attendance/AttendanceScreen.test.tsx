@@ -5,18 +5,15 @@ import { installSchoolDayClock } from '../../../test/support/clock';
 import {
   openLink,
   pressControl,
-  renderApp,
+  renderSignedInApp,
   syncApp,
   waitForToast,
 } from '../../../test/support/renderApp';
-import { createTestPhone } from '../../../test/support/testPhone';
 
 installSchoolDayClock();
 
 async function openAttendance(login) {
-  const phone = await createTestPhone();
-  const [profileId] = await phone.signIn(login);
-  await renderApp(phone);
+  const { phone, profileId } = await renderSignedInApp(login);
   await openLink(phone, { target: 'attendance' });
   return { phone, profileId, student: phone.journals.librus.getStudent('zofia') };
 }

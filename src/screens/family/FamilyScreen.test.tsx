@@ -2,7 +2,12 @@ import { screen, within } from '@testing-library/react-native';
 
 import { LIBRUS_LOGINS } from '../../../dev/journals/librus/testLogins';
 import { installSchoolDayClock } from '../../../test/support/clock';
-import { openTab, pressControl, renderApp } from '../../../test/support/renderApp';
+import {
+  openTab,
+  pressControl,
+  renderApp,
+  renderSignedInApp,
+} from '../../../test/support/renderApp';
 import { createTestPhone } from '../../../test/support/testPhone';
 
 installSchoolDayClock();
@@ -35,9 +40,7 @@ it('shows each child’s hours, changes, tests and news in that child’s card o
 });
 
 it('switches the profile and returns to Home on a tap', async () => {
-  const phone = await createTestPhone();
-  await phone.signIn(LIBRUS_LOGINS.konto);
-  await renderApp(phone);
+  await renderSignedInApp(LIBRUS_LOGINS.konto);
   await openTab('Agenda');
   await openFamilyView();
 

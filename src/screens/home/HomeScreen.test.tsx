@@ -7,6 +7,7 @@ import { installSchoolDayClock, setClock } from '../../../test/support/clock';
 import {
   pressControl,
   renderApp,
+  renderSignedInApp,
   setIsOnline,
   waitUntilIdle,
 } from '../../../test/support/renderApp';
@@ -18,9 +19,7 @@ installSchoolDayClock();
 afterEach(() => jest.restoreAllMocks());
 
 async function openHome(login: TestLogin = LIBRUS_LOGINS.student) {
-  const phone = await createTestPhone();
-  await phone.signIn(login);
-  await renderApp(phone);
+  const { phone } = await renderSignedInApp(login);
   return phone;
 }
 

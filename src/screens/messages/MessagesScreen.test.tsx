@@ -14,6 +14,7 @@ import {
   openTab,
   pressControl,
   renderApp,
+  renderSignedInApp,
   setIsOnline,
   typeText,
   waitUntilIdle,
@@ -70,9 +71,7 @@ it('lists older VULCAN messages when the last 120 days have none', async () => {
 });
 
 it('says that there are no messages when no page has one', async () => {
-  const phone = await createTestPhone();
-  await phone.signIn(LIBRUS_LOGINS.empty);
-  await renderApp(phone);
+  const { phone } = await renderSignedInApp(LIBRUS_LOGINS.empty);
   await openTab('Messages');
   await waitUntilIdle(phone);
 
@@ -80,9 +79,7 @@ it('says that there are no messages when no page has one', async () => {
 });
 
 it('shows the paid-tier state without a compose button on a free eduVULCAN account', async () => {
-  const phone = await createTestPhone();
-  await phone.signIn(VULCAN_LOGINS.freeParent);
-  await renderApp(phone);
+  const { phone } = await renderSignedInApp(VULCAN_LOGINS.freeParent);
   await openTab('Messages');
   await waitUntilIdle(phone);
 

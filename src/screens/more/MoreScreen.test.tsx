@@ -2,15 +2,17 @@ import { screen } from '@testing-library/react-native';
 
 import { LIBRUS_LOGINS } from '../../../dev/journals/librus/testLogins';
 import { installSchoolDayClock } from '../../../test/support/clock';
-import { openLink, pressControl, renderApp, syncApp } from '../../../test/support/renderApp';
-import { createTestPhone } from '../../../test/support/testPhone';
+import {
+  openLink,
+  pressControl,
+  renderSignedInApp,
+  syncApp,
+} from '../../../test/support/renderApp';
 
 installSchoolDayClock();
 
 async function openMore(login = LIBRUS_LOGINS.parent) {
-  const phone = await createTestPhone();
-  const [profileId] = await phone.signIn(login);
-  await renderApp(phone);
+  const { phone, profileId } = await renderSignedInApp(login);
   await openLink(phone, { target: 'more' });
   return { phone, profileId };
 }

@@ -9,14 +9,13 @@ import {
   openLink,
   openTab,
   pressControl,
-  renderApp,
+  renderSignedInApp,
   setIsOnline,
   syncApp,
   typeText,
   waitForToast,
   waitUntilIdle,
 } from '../../../test/support/renderApp';
-import { createTestPhone } from '../../../test/support/testPhone';
 import * as lessonMarksModule from '../../components/lessons/useLessonMarks';
 import { selectActiveProfileId } from '../../store/accounts/accountSelectors';
 import { selectAgendaEvents } from '../../store/agenda/agendaSelectors';
@@ -27,9 +26,7 @@ afterEach(() => jest.restoreAllMocks());
 
 async function openTimetable(fontScale = 1) {
   Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale } });
-  const phone = await createTestPhone();
-  await phone.signIn(LIBRUS_LOGINS.student);
-  await renderApp(phone);
+  const { phone } = await renderSignedInApp(LIBRUS_LOGINS.student);
   await openTab('Timetable');
   await waitUntilIdle(phone);
   return { phone, student: phone.journals.librus.getStudent('zofia') };

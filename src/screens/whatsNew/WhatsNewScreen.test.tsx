@@ -40,7 +40,7 @@ function expectJansGradeDetail() {
 installSchoolDayClock();
 
 beforeEach(async () => {
-  const setup = await createSyncedPhone({}, LIBRUS_LOGINS.konto);
+  const setup = await createSyncedPhone({ login: LIBRUS_LOGINS.konto });
   ({ phone, zofia } = setup);
   [zofiaId, janId] = setup.profileIds;
 });

@@ -18,7 +18,7 @@ function copyDevice(device) {
 installSchoolDayClock();
 
 it('syncs every profile from stored state alone, notifies and redraws the widget', async () => {
-  const { phone, zofia } = await createSyncedPhone({}, LIBRUS_LOGINS.konto);
+  const { phone, zofia } = await createSyncedPhone({ login: LIBRUS_LOGINS.konto });
   zofia.addGrade(GRADE);
   phone.journals.librus.getStudent('jan').addGrade(GRADE);
   phone.device.widgetHost.redrawCount = 0;

@@ -9,7 +9,7 @@ let phone, profileIds, zofia;
 installSchoolDayClock();
 
 beforeEach(async () => {
-  ({ phone, profileIds, zofia } = await createSyncedPhone({}, LIBRUS_LOGINS.konto));
+  ({ phone, profileIds, zofia } = await createSyncedPhone({ login: LIBRUS_LOGINS.konto }));
   phone.device.widgetHost.redrawCount = 0;
   startWidgetUpdates(phone.services);
 });

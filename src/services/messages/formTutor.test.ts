@@ -12,12 +12,12 @@ describe.each([
   ['a VULCAN token login', VULCAN_LOGINS.token],
 ])('the form tutor on %s', (_name, login) => {
   it('has the first name before the surname', async () => {
-    const { phone, profileIds } = await createSyncedPhone({}, login);
+    const { phone, profileIds } = await createSyncedPhone({ login });
     expect(phone.getProfile(profileIds[0]).formTutorName).toBe('Anna Nowak');
   });
 
   it('is found in the address book by that name', async () => {
-    const { phone, profileIds } = await createSyncedPhone({}, login);
+    const { phone, profileIds } = await createSyncedPhone({ login });
     const [profileId] = profileIds;
     await phone.services.messages.loadAddressBook(profileId);
 

@@ -26,7 +26,7 @@ installSchoolDayClock();
 
 describe('an account that needs a login', () => {
   it('notifies once for both of its children, over ten syncs and a restart', async () => {
-    const { phone, zofia, profileIds } = await createSyncedPhone({}, LIBRUS_LOGINS.konto);
+    const { phone, zofia, profileIds } = await createSyncedPhone({ login: LIBRUS_LOGINS.konto });
     zofia.revokeAccess();
     for (let syncCount = 0; syncCount < 10; syncCount += 1) await phone.sync();
     await (await phone.restart()).sync();

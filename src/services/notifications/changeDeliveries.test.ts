@@ -32,13 +32,13 @@ installSchoolDayClock();
 
 describe.each(JOURNAL_SYSTEMS)('$name', ({ login, getStudent }) => {
   it('notifies nothing for the first sync, or for a sync without changes', async () => {
-    const { phone } = await createSyncedPhone({}, login);
+    const { phone } = await createSyncedPhone({ login });
     await phone.sync();
     expect(getNotificationTitles(phone)).toEqual([]);
   });
 
   it('notifies a change of each kind once', async () => {
-    const { phone } = await createSyncedPhone({}, login);
+    const { phone } = await createSyncedPhone({ login });
     Object.values(CHANGES).forEach((applyChange) => applyChange(getStudent(phone.journals)));
     await phone.sync();
     await phone.sync();
@@ -47,7 +47,7 @@ describe.each(JOURNAL_SYSTEMS)('$name', ({ login, getStudent }) => {
   });
 
   it('notifies no change when the class moves to the next school year', async () => {
-    const { phone } = await createSyncedPhone({}, login);
+    const { phone } = await createSyncedPhone({ login });
     changeSettings(phone, { luckyPopup: false });
     setClock('2027-09-01 10:00');
     getStudent(phone.journals).startNextSchoolYear();
@@ -57,7 +57,7 @@ describe.each(JOURNAL_SYSTEMS)('$name', ({ login, getStudent }) => {
 });
 
 it('names the child of an inactive profile and links to the grade', async () => {
-  const { phone, profileIds } = await createSyncedPhone({}, LIBRUS_LOGINS.konto);
+  const { phone, profileIds } = await createSyncedPhone({ login: LIBRUS_LOGINS.konto });
   phone.journals.librus.getStudent('jan').addGrade(GRADE);
   await phone.sync();
 
@@ -135,7 +135,10 @@ it('joins four grades in one summary that opens Grades', async () => {
 });
 
 it('counts the changes of each child apart', async () => {
-  const { phone, zofia } = await createSyncedPhone({ languageCodes: ['pl'] }, LIBRUS_LOGINS.konto);
+  const { phone, zofia } = await createSyncedPhone({
+    login: LIBRUS_LOGINS.konto,
+    languageCodes: ['pl'],
+  });
   range(5).forEach(() => zofia.addGrade(GRADE));
   phone.journals.librus.getStudent('jan').addGrade(GRADE);
   await phone.sync();
@@ -156,7 +159,7 @@ it('notifies a grade once for the parent and student profiles of one child', asy
 it('notifies twins once of a quiz that a classmate shared', async () => {
   const server = createFakeCloudServer();
   const cloud = server.createBackend();
-  const { phone, profileIds } = await createSyncedPhone({ cloud }, VULCAN_LOGINS.twins);
+  const { phone, profileIds } = await createSyncedPhone({ login: VULCAN_LOGINS.twins, cloud });
   server.publishEvent('classmate-uid', {
     id: '7c0e6f0e-5a53-4a44-9d0b-0d3f7c1a2b10',
     classKey: phone.getProfile(profileIds[0]).classKey,

@@ -40,7 +40,7 @@ it.each([
   ['parent', 'That’s Zofia’s number!'],
   ['student', 'That’s your number, Zofia!'],
 ])('tells a %s when it is the student’s own number', async (role, body) => {
-  const setup = await createSyncedPhone({}, LIBRUS_LOGINS[role]);
+  const setup = await createSyncedPhone({ login: LIBRUS_LOGINS[role] });
   await syncMondayNumber(setup, MONDAY);
   expect(getPopups(setup.phone)).toMatchObject([{ body }]);
 });
@@ -74,7 +74,7 @@ it('shows nothing when the pop-up is off', async () => {
 });
 
 it('shows one pop-up for siblings at one school', async () => {
-  const setup = await createSyncedPhone({}, LIBRUS_LOGINS.konto);
+  const setup = await createSyncedPhone({ login: LIBRUS_LOGINS.konto });
   setup.phone.journals.librus.getStudent('jan').setLuckyNumber({ date: MONDAY, number: 33 });
   await syncMondayNumber(setup, MONDAY, OTHER_NUMBER);
   expect(getPopups(setup.phone)).toMatchObject([{ body: expect.stringMatching(/^Zofia, Jan/) }]);

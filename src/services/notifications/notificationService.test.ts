@@ -77,7 +77,7 @@ async function syncUntilStopped(phone, writeCount) {
 it('notifies each item exactly once when the process stops at any write', async () => {
   let writeCount = 0;
   for (let isStopped = true; isStopped; writeCount += 1) {
-    const { phone, zofia } = await createSyncedPhone({}, LIBRUS_LOGINS.parent);
+    const { phone, zofia } = await createSyncedPhone({ login: LIBRUS_LOGINS.parent });
     zofia.addGrade(GRADE);
     zofia.addNote({ text: 'Pomoc w bibliotece', isPositive: true });
     isStopped = await syncUntilStopped(phone, writeCount);

@@ -21,7 +21,7 @@ describe.each(JOURNAL_SYSTEMS.filter(({ name }) => name !== 'LIBRUS Synergia'))(
       ({
         phone,
         profileIds: [profileId],
-      } = await createSyncedPhone({}, login));
+      } = await createSyncedPhone({ login }));
       getStudent(phone.journals).endEnrolment();
       advanceClock(HOUR_MS);
       await phone.sync();
