@@ -1,12 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { installSchoolDayClock } from '../support/clock';
-import {
-  addFault,
-  clearFaults,
-  createMailboxPhone,
-  MAILBOX_SYSTEMS,
-} from '../support/mailboxSystems';
+import { createMailboxPhone, MAILBOX_SYSTEMS } from '../support/mailboxSystems';
+import { addFault, clearFaults } from '../support/network';
 import { openTab, pressControl, renderApp, waitUntilIdle } from '../support/renderApp';
 
 const OPENED_FILE = { path: expect.stringMatching(/\/Nuty\.pdf$/), mimeType: 'application/pdf' };

@@ -4,8 +4,8 @@ import type { TestLogin } from '../../dev/journals/fakeJournal';
 import { LIBRUS_LOGINS } from '../../dev/journals/librus/testLogins';
 import { VULCAN_LOGINS } from '../../dev/journals/vulcan/testLogins';
 import { createClassMember, signInClassMember } from '../support/sharingPhones';
+import { waitUntil } from '../support/waitUntil';
 import { createEmulatorBackend, deleteFirebaseApps } from './emulators';
-import { waitUntil } from './waitUntil';
 
 type ClassMember = ReturnType<typeof createClassMember>;
 

@@ -1,4 +1,5 @@
 import { launchChromium } from '../../dev/browser/launchChromium';
+import { waitUntil } from '../support/waitUntil';
 import {
   createComputer,
   getDesktopNotifications,
@@ -8,7 +9,6 @@ import {
   waitForHeading,
 } from './computerPage';
 import { createEmulatorBackend, deleteFirebaseApps } from './emulators';
-import { waitUntil } from './waitUntil';
 
 const GRADE = { title: 'Zofia: new grade', body: 'Język polski: 5', isSilent: false };
 

@@ -1,6 +1,5 @@
 import type { Browser, BrowserContext, BrowserContextOptions, Page } from 'playwright-core';
-
-import { waitUntil } from './waitUntil';
+import { waitUntil } from '../support/waitUntil';
 
 export interface DesktopNotification {
   title: string;

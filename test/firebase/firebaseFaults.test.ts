@@ -1,10 +1,10 @@
 import { getApps } from 'firebase/app';
 import { disableNetwork, enableNetwork, getFirestore } from 'firebase/firestore';
 
+import { waitUntil } from '../support/waitUntil';
 import { database } from './adminDatabase';
 import { createEmulatorBackend, deleteFirebaseApps } from './emulators';
 import { createQuiz, QUIZ_FIELDS } from './sampleEvents';
-import { waitUntil } from './waitUntil';
 
 // Auth keeps the `fetch` that it finds on import, so the spy has to exist before that.
 jest.mock('firebase/auth', () => {

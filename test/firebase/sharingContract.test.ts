@@ -1,7 +1,7 @@
+import { waitUntil } from '../support/waitUntil';
 import { CONTRACT_SERVERS } from './contractServers';
 import { deleteFirebaseApps } from './emulators';
 import { createQuiz } from './sampleEvents';
-import { waitUntil } from './waitUntil';
 
 afterEach(deleteFirebaseApps);
 

@@ -15,8 +15,3 @@ export const getSecretKeys = (phone: TestPhone) =>
 /** Signs in without storing anything. */
 export const startSignIn = (phone: TestPhone, login: TestLogin) =>
   phone.services.accounts.signIn(login.loginMethodId, phone.getLoginValues(login));
-
-/** Resolves once `isMet` returns true, for work that a service does in the background. */
-export async function waitUntil(isMet: () => boolean): Promise<void> {
-  while (!isMet()) await new Promise((resolve) => setTimeout(resolve, 5));
-}

@@ -1,29 +1,23 @@
 import type { FakeJournals } from '../../dev/journals/fakeJournals';
-import type { Fault } from '../../dev/journals/faults';
-import { LIBRUS_LOGINS } from '../../dev/journals/librus/testLogins';
-import { VULCAN_LOGINS } from '../../dev/journals/vulcan/testLogins';
 import type { MessageFolder } from '../../src/domain/model';
+import { EDU_VULCAN_SYSTEM, SYNERGIA_SYSTEM } from './journalSystems';
 import { createTestPhone, type TestPhone } from './testPhone';
 
 export const LIBRUS_MAILBOX = {
-  name: 'LIBRUS',
-  login: LIBRUS_LOGINS.parent,
+  ...SYNERGIA_SYSTEM,
   sendUrlPattern: /\/api\/messages(\/reply)?$/,
   sentListUrlPattern: /outbox\/messages\?/,
   downloadUrlPattern: /sandbox\.librus\.pl/,
-  getStudent: ({ librus }: FakeJournals) => librus.getStudent('zofia'),
   /** Counts the requests that mark a message as read. In LIBRUS, that is the body request. */
   getOpenCount: ({ librus }: FakeJournals) => librus.counters.messageBodyRequests,
   getDownloadCount: ({ librus }: FakeJournals) => librus.counters.downloads,
 };
 
 export const VULCAN_MAILBOX: typeof LIBRUS_MAILBOX = {
-  name: 'VULCAN',
-  login: VULCAN_LOGINS.paidParent,
+  ...EDU_VULCAN_SYSTEM,
   sendUrlPattern: /mobile\/messages$/,
   sentListUrlPattern: /messages\/sent\//,
   downloadUrlPattern: /pliki\.szkola\.example/,
-  getStudent: ({ vulcan }: FakeJournals) => vulcan.getStudent('lena'),
   getOpenCount: ({ vulcan }: FakeJournals) => vulcan.counters.markReadCount,
   getDownloadCount: ({ vulcan }: FakeJournals) => vulcan.counters.downloadCount,
 };
@@ -59,14 +53,6 @@ export async function createMailboxPhone(
   const [profileId] = await phone.signIn(system.login);
   const messageId = findMessage(phone, profileId, 'inbox', UNREAD_MESSAGE.subject).id;
   return { phone, student, profileId, messageId };
-}
-
-export function addFault({ journals }: TestPhone, urlPattern: RegExp, fault: Fault): void {
-  journals.network.faultRules.push({ urlPattern, fault });
-}
-
-export function clearFaults({ journals }: TestPhone): void {
-  journals.network.faultRules.length = 0;
 }
 
 /** Stores the address book, and returns the first recipient that the picker lists. */

@@ -3,13 +3,12 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { installSchoolDayClock } from '../../../test/support/clock';
 import { writeMessage } from '../../../test/support/messageSteps';
 import {
-  addFault,
-  clearFaults,
   createMailboxPhone,
   LIBRUS_MAILBOX,
   loadFormTutor,
   MAILBOX_SYSTEMS,
 } from '../../../test/support/mailboxSystems';
+import { addFault, clearFaults, pauseRequests } from '../../../test/support/network';
 import {
   openLink,
   openTab,
@@ -87,12 +86,7 @@ it('closes a reply that was reopened during its request, once it is sent', async
   await openLink(phone, { target: 'message', recordId: messageId });
   await pressControl('Reply');
   await typeText('Message', TEXT);
-  const { sendRequest } = phone.journals;
-  let resumeRequests;
-  const networkDelay = new Promise((resolve) => (resumeRequests = resolve));
-  jest
-    .spyOn(phone.journals, 'sendRequest')
-    .mockImplementation((...parameters) => networkDelay.then(() => sendRequest(...parameters)));
+  const resumeRequests = pauseRequests(phone);
   await pressControl('Send');
   await pressControl('Close');
   await pressControl('Reply');

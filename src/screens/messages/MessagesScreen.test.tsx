@@ -4,12 +4,11 @@ import { LIBRUS_LOGINS } from '../../../dev/journals/librus/testLogins';
 import { VULCAN_LOGINS } from '../../../dev/journals/vulcan/testLogins';
 import { installSchoolDayClock, setClock } from '../../../test/support/clock';
 import {
-  addFault,
-  clearFaults,
   createMailboxPhone,
   LIBRUS_MAILBOX,
   VULCAN_MAILBOX,
 } from '../../../test/support/mailboxSystems';
+import { addFault, clearFaults } from '../../../test/support/network';
 import {
   openTab,
   pressControl,

@@ -7,10 +7,11 @@ import {
   getProfiles,
   getSecretKeys,
   getStudentNames,
-  waitUntil,
 } from '../../../test/support/accounts';
 import { advanceClock, installSchoolDayClock } from '../../../test/support/clock';
+import { pauseRequests } from '../../../test/support/network';
 import { createTestPhone, type TestPhone } from '../../../test/support/testPhone';
+import { waitUntil } from '../../../test/support/waitUntil';
 import { getAttachmentPath } from '../../domain/attachmentPath';
 import { selectRegisterNumber, selectSyncProblem } from '../../store/accounts/accountSelectors';
 
@@ -51,19 +52,20 @@ describe('removing a profile', () => {
     const profileIds = await phone.signIn(VULCAN_LOGINS.paidParent);
 
     await Promise.all(profileIds.map((id) => phone.services.accounts.removeProfile(id)));
-    await waitUntil(() => phone.journals.vulcan.getDevices().length === 0);
+    await waitUntil(() => expect(phone.journals.vulcan.getDevices()).toEqual([]));
 
     expect([...getAccounts(phone), ...getSecretKeys(phone)]).toEqual([]);
   });
 
   it('does not wait for the journal', async () => {
     const [profileId] = await phone.addAccount(VULCAN_LOGINS.student);
-    phone.journals.network.latencyMs = 500;
+    const resumeRequests = pauseRequests(phone);
 
     await phone.services.accounts.removeProfile(profileId);
 
     expect(phone.journals.vulcan.getDevices()).toHaveLength(1);
-    await waitUntil(() => phone.journals.vulcan.getDevices().length === 0);
+    resumeRequests();
+    await waitUntil(() => expect(phone.journals.vulcan.getDevices()).toEqual([]));
   });
 
   it('works offline', async () => {
@@ -93,7 +95,7 @@ describe('removing a profile', () => {
     phone.journals.network.latencyMs = 5;
     phone.journals.network.requests.length = 0;
     const runningSync = phone.sync();
-    await waitUntil(() => phone.journals.network.requests.length > 0);
+    await waitUntil(() => expect(phone.journals.network.requests).not.toEqual([]), 1);
 
     await phone.services.accounts.removeProfile(profileId);
     await runningSync;

@@ -6,10 +6,10 @@ import {
   getSecretKeys,
   getStudentNames,
   startSignIn,
-  waitUntil,
 } from '../../../test/support/accounts';
 import { installSchoolDayClock } from '../../../test/support/clock';
 import { createTestPhone, type TestPhone } from '../../../test/support/testPhone';
+import { waitUntil } from '../../../test/support/waitUntil';
 import { StorageWriteError } from '../../store/persistence/storageFormat';
 
 installSchoolDayClock();
@@ -106,7 +106,7 @@ describe('another sign-in', () => {
     const [oldThumbprint] = getThumbprints();
 
     await phone.addAccount(VULCAN_LOGINS.student);
-    await waitUntil(() => !getThumbprints().includes(oldThumbprint));
+    await waitUntil(() => expect(getThumbprints()).not.toContain(oldThumbprint));
     await phone.sync();
 
     expect(getThumbprints()).toHaveLength(1);
@@ -117,7 +117,9 @@ describe('another sign-in', () => {
     await phone.signIn(LIBRUS_LOGINS.parent);
 
     await phone.addAccount(LIBRUS_LOGINS.parent);
-    await waitUntil(() => phone.journals.network.requests.some(({ url }) => /wyloguj/.test(url)));
+    await waitUntil(() =>
+      expect(phone.journals.network.requests.some(({ url }) => /wyloguj/.test(url))).toBe(true),
+    );
     await phone.sync();
 
     expect(phone.journals.librus.counters.passwordSubmissions).toBe(2);

@@ -1,10 +1,10 @@
 import { installSchoolDayClock } from '../../../test/support/clock';
 import {
-  addFault,
   createMailboxPhone,
   MAILBOX_SYSTEMS,
   VULCAN_MAILBOX,
 } from '../../../test/support/mailboxSystems';
+import { addFault } from '../../../test/support/network';
 import { getProfileDirectory } from '../../domain/attachmentPath';
 import { selectMessageBody } from '../../store/messages/messageSelectors';
 import { getProgressQueryKey } from './attachmentService';

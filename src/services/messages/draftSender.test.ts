@@ -1,11 +1,10 @@
 import { installSchoolDayClock } from '../../../test/support/clock';
 import {
-  addFault,
-  clearFaults,
   createMailboxPhone,
   findMessage,
   MAILBOX_SYSTEMS,
 } from '../../../test/support/mailboxSystems';
+import { addFault, clearFaults } from '../../../test/support/network';
 import { selectDraft } from '../../store/messages/draftSelectors';
 import { selectMessageBody } from '../../store/messages/messageSelectors';
 

@@ -3,13 +3,12 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { createFakeJournals } from '../../../dev/journals/fakeJournals';
 import { advanceClock, installSchoolDayClock } from '../../../test/support/clock';
 import {
-  addFault,
-  clearFaults,
   createMailboxPhone,
   LIBRUS_MAILBOX,
   MAILBOX_SYSTEMS,
   VULCAN_MAILBOX,
 } from '../../../test/support/mailboxSystems';
+import { addFault, clearFaults } from '../../../test/support/network';
 import { createTestPhone } from '../../../test/support/testPhone';
 import { searchMessages } from '../../domain/messages/messageSearch';
 import { toPlainText } from '../../domain/richText';

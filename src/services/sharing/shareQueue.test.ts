@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
-import { waitUntil } from '../../../test/firebase/waitUntil';
 import { installSchoolDayClock } from '../../../test/support/clock';
 import { createClassmates } from '../../../test/support/sharingPhones';
+import { waitUntil } from '../../../test/support/waitUntil';
 import { profileRemoved, profileUpdated } from '../../store/accounts/accountsSlice';
 import { selectIsSignInRefused, selectShareQueue } from '../../store/agenda/sharingSelectors';
 

@@ -1,13 +1,13 @@
 import { LIBRUS_LOGINS } from '../../../dev/journals/librus/testLogins';
 import { VULCAN_LOGINS } from '../../../dev/journals/vulcan/testLogins';
 import { createFakeCloudServer } from '../../../test/fakes/fakeCloud';
-import { waitUntil } from '../../../test/firebase/waitUntil';
 import { installSchoolDayClock } from '../../../test/support/clock';
 import {
   createClassmates,
   createClassMember,
   signInClassMember,
 } from '../../../test/support/sharingPhones';
+import { waitUntil } from '../../../test/support/waitUntil';
 import { profileUpdated } from '../../store/accounts/accountsSlice';
 import { SYNC_WAIT_TIMEOUT_MS } from './sharingService';
 

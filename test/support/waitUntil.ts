@@ -1,10 +1,12 @@
 import { delay } from 'es-toolkit';
 
 const TIMEOUT_MS = 30_000;
-const POLL_INTERVAL_MS = 50;
 
 /** Repeats `assertCondition` until it stops throwing; rethrows its error after the timeout. */
-export async function waitUntil(assertCondition: () => unknown): Promise<void> {
+export async function waitUntil(
+  assertCondition: () => unknown,
+  pollIntervalMs = 50,
+): Promise<void> {
   const deadline = performance.now() + TIMEOUT_MS;
   for (;;) {
     try {
@@ -12,7 +14,7 @@ export async function waitUntil(assertCondition: () => unknown): Promise<void> {
       return;
     } catch (error) {
       if (performance.now() > deadline) throw error;
-      await delay(POLL_INTERVAL_MS);
+      await delay(pollIntervalMs);
     }
   }
 }
