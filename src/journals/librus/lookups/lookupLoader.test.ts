@@ -3,12 +3,15 @@ import { SUBJECTS } from './sharedTables';
 
 async function resolveInSync(cache, ids, { responses = {}, today = '2026-11-17' } = {}) {
   const { lookups, requestedPaths } = createStubContext(responses, { cache, today });
-  return { entries: await lookups.resolve(SUBJECTS, ids), requestedPaths };
+  return { entries: await lookups.resolveEntries(SUBJECTS, ids), requestedPaths };
 }
 
 it('downloads a table once for concurrent callers', async () => {
   const { lookups, requestedPaths } = createStubContext();
-  await Promise.all([lookups.resolve(SUBJECTS, ['101']), lookups.resolve(SUBJECTS, ['102'])]);
+  await Promise.all([
+    lookups.resolveEntries(SUBJECTS, ['101']),
+    lookups.resolveEntries(SUBJECTS, ['102']),
+  ]);
   expect(requestedPaths).toEqual(['Subjects']);
 });
 

@@ -27,12 +27,12 @@ export interface LookupLoader {
    * Returns the entries of `table`. An id of `ids` is absent only when the journal does not know
    * it: when a failed request leaves that open, this rejects.
    */
-  resolve<Value extends JsonValue>(
+  resolveEntries<Value extends JsonValue>(
     table: LookupTable<Value>,
     ids: OptionalId[],
   ): Promise<LookupEntries<Value>>;
-  /** Like `resolve`, for a caller that also searches the entries, so it needs the whole table. */
-  resolveAll: LookupLoader['resolve'];
+  /** Like `resolveEntries`, for a caller that also searches the entries, so it needs the whole table. */
+  resolveAllEntries: LookupLoader['resolveEntries'];
 }
 
 type CachedTable<Value> = {
@@ -125,7 +125,7 @@ export function createLookupLoader(
     if (readTable(table).refreshDate !== today) await refreshTable(table).catch(noop);
   }
 
-  async function resolve<Value extends JsonValue>(
+  async function resolveEntries<Value extends JsonValue>(
     table: LookupTable<Value>,
     optionalIds: OptionalId[],
   ) {
@@ -140,10 +140,10 @@ export function createLookupLoader(
   }
 
   return {
-    resolve,
-    async resolveAll(table, ids) {
+    resolveEntries,
+    async resolveAllEntries(table, ids) {
       if (readTable(table).refreshDate === null) await refreshTable(table);
-      return resolve(table, ids);
+      return resolveEntries(table, ids);
     },
     prefetch(...tables) {
       for (const table of tables) void refreshIfStale(table);

@@ -75,15 +75,15 @@ export async function loadAgenda(context: TaskContext): Promise<RecordBatch<'tes
   lookups.prefetch(AGENDA_CATEGORIES);
   const list = await listRequest;
   const [categories, subjects, users] = await Promise.all([
-    lookups.resolve(
+    lookups.resolveEntries(
       AGENDA_CATEGORIES,
       list.rows.map((row) => row.Category),
     ),
-    lookups.resolve(
+    lookups.resolveEntries(
       SUBJECTS,
       list.rows.map((row) => row.Subject),
     ),
-    lookups.resolve(
+    lookups.resolveEntries(
       USERS,
       list.rows.map((row) => row.CreatedBy),
     ),
@@ -150,7 +150,7 @@ export async function loadMeetings(
   ]);
   const duplicateIds = findDuplicateIds(context, list.rows, agenda);
   const rows = list.rows.filter(({ Id }) => !duplicateIds.includes(String(Id)));
-  const users = await context.lookups.resolve(
+  const users = await context.lookups.resolveEntries(
     USERS,
     rows.map((row) => row.Teacher),
   );

@@ -29,7 +29,7 @@ export async function loadAnnouncements(
 ): Promise<RecordBatch<'announcements'>> {
   const { dataApi, lookups } = context;
   const list = await fetchRecordList(dataApi, ANNOUNCEMENTS, { priority: PRIORITY.background });
-  const users = await lookups.resolve(
+  const users = await lookups.resolveEntries(
     USERS,
     list.rows.map((row) => row.AddedBy),
   );

@@ -67,13 +67,13 @@ export async function loadAttendance(context: TaskContext): Promise<RecordBatch<
   const list = await listRequest;
   const courseIds = uniq(list.rows.map((row) => row.Lesson?.Id));
   const [types, courses] = await Promise.all([
-    lookups.resolve(
+    lookups.resolveEntries(
       ATTENDANCE_TYPES,
       list.rows.map((row) => row.Type.Id),
     ),
-    lookups.resolve(COURSES, courseIds),
+    lookups.resolveEntries(COURSES, courseIds),
   ]);
-  const subjects = await lookups.resolve(
+  const subjects = await lookups.resolveEntries(
     SUBJECTS,
     courseIds.map((courseId) => findEntry(courses, courseId)?.subjectId),
   );

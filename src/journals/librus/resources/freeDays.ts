@@ -61,7 +61,7 @@ export async function loadClassFreeDays(context: TaskContext): Promise<RecordBat
   const list = await fetchRecordList(context.dataApi, CLASS_FREE_DAYS);
   // The response covers every class of the school.
   const rows = list.rows.filter((row) => row.Class && row.Class === context.reference.classId);
-  const typeNames = await context.lookups.resolve(
+  const typeNames = await context.lookups.resolveEntries(
     FREE_DAY_TYPES,
     rows.map((row) => row.Type),
   );

@@ -60,16 +60,16 @@ export async function loadHomework(context: TaskContext): Promise<RecordBatch<'h
   lookups.prefetch(COURSES);
   const list = await listRequest;
   const [courses, users] = await Promise.all([
-    lookups.resolveAll(
+    lookups.resolveAllEntries(
       COURSES,
       list.rows.map((row) => row.Lesson),
     ),
-    lookups.resolve(
+    lookups.resolveEntries(
       USERS,
       list.rows.map((row) => row.Teacher),
     ),
   ]);
-  const subjects = await lookups.resolve(
+  const subjects = await lookups.resolveEntries(
     SUBJECTS,
     list.rows.map((row) => findSubjectId(row, courses)),
   );

@@ -31,11 +31,11 @@ export async function loadNotes(context: TaskContext): Promise<RecordBatch<'note
   const { dataApi, lookups } = context;
   const list = await fetchRecordList(dataApi, NOTES);
   const [categoryNames, users] = await Promise.all([
-    lookups.resolve(
+    lookups.resolveEntries(
       NOTE_CATEGORIES,
       list.rows.map((row) => row.Category),
     ),
-    lookups.resolve(
+    lookups.resolveEntries(
       USERS,
       list.rows.map((row) => row.Teacher),
     ),

@@ -147,15 +147,15 @@ export async function loadLessons(
 
   const rows = days.flatMap((day) => day.rows.map((row) => ({ ...row, date: day.date })));
   const [subjects, users, rooms] = await Promise.all([
-    lookups.resolve(
+    lookups.resolveEntries(
       SUBJECTS,
       rows.flatMap((row) => [row.OrgSubject, row.Subject?.Name ? null : row.Subject?.Id]),
     ),
-    lookups.resolve(
+    lookups.resolveEntries(
       USERS,
       rows.map((row) => row.OrgTeacher),
     ),
-    lookups.resolve(
+    lookups.resolveEntries(
       CLASSROOMS,
       rows.flatMap((row) => [row.Classroom, row.OrgClassroom]),
     ),

@@ -70,7 +70,7 @@ async function createBehaviourMapper(
   { lookups }: TaskContext,
   rows: z.infer<typeof behaviourSchema>[],
 ) {
-  const users = await lookups.resolve(
+  const users = await lookups.resolveEntries(
     USERS,
     rows.map((row) => row.AddedBy),
   );
@@ -87,7 +87,7 @@ export async function loadBehaviourGrades(context: TaskContext): Promise<RecordB
   const list = await fetchRecordList(dataApi, TERM_GRADES, { priority: PRIORITY.background });
   const [mapSharedFields, types] = await Promise.all([
     createBehaviourMapper(context, list.rows),
-    lookups.resolve(
+    lookups.resolveEntries(
       GRADE_TYPES,
       list.rows.map((row) => row.GradeType),
     ),
@@ -108,15 +108,15 @@ export async function loadBehaviourEntries(context: TaskContext): Promise<Record
   const list = await fetchRecordList(dataApi, ENTRIES, { priority: PRIORITY.background });
   const [mapSharedFields, types, categories, comments] = await Promise.all([
     createBehaviourMapper(context, list.rows),
-    lookups.resolve(
+    lookups.resolveEntries(
       GRADE_TYPES,
       list.rows.map((row) => row.BehaviourGrade),
     ),
-    lookups.resolve(
+    lookups.resolveEntries(
       ENTRY_CATEGORIES,
       list.rows.map((row) => row.Category),
     ),
-    lookups.resolve(
+    lookups.resolveEntries(
       ENTRY_COMMENTS,
       list.rows.flatMap((row) => row.Comments),
     ),

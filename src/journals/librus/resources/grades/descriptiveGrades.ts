@@ -41,11 +41,11 @@ export async function loadTextGrades(context: TaskContext): Promise<RecordBatch<
   const list = await fetchRecordList(dataApi, TEXT_GRADES);
   const [mapSharedFields, categories, skills] = await Promise.all([
     createSubjectGradeMapper(context, list.rows, null),
-    lookups.resolve(
+    lookups.resolveEntries(
       TEXT_CATEGORIES,
       list.rows.map((row) => row.Category),
     ),
-    lookups.resolve(
+    lookups.resolveEntries(
       SKILLS,
       list.rows.map((row) => row.Skill),
     ),
@@ -66,7 +66,7 @@ export async function loadSkillGrades(context: TaskContext): Promise<RecordBatch
   const list = await fetchRecordList(context.dataApi, SKILL_GRADES);
   const [mapSharedFields, skills] = await Promise.all([
     createSubjectGradeMapper(context, list.rows, SKILL_COMMENTS),
-    context.lookups.resolve(
+    context.lookups.resolveEntries(
       SKILLS,
       list.rows.map((row) => row.Skill),
     ),

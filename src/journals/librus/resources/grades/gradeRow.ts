@@ -78,16 +78,16 @@ export async function createSubjectGradeMapper(
   commentTable: LookupTable<string | null> | null,
 ) {
   const [subjects, users, comments] = await Promise.all([
-    lookups.resolve(
+    lookups.resolveEntries(
       SUBJECTS,
       rows.map((row) => row.Subject),
     ),
-    lookups.resolve(
+    lookups.resolveEntries(
       USERS,
       rows.map((row) => row.AddedBy),
     ),
     commentTable
-      ? lookups.resolve(
+      ? lookups.resolveEntries(
           commentTable,
           rows.flatMap((row) => row.Comments),
         )

@@ -46,7 +46,7 @@ export async function loadMarks(context: TaskContext): Promise<RecordBatch<'grad
   const list = await listRequest;
   const [mapSharedFields, categories] = await Promise.all([
     createSubjectGradeMapper(context, list.rows, MARK_COMMENTS),
-    lookups.resolve(
+    lookups.resolveEntries(
       MARK_CATEGORIES,
       list.rows.map((row) => row.Category),
     ),

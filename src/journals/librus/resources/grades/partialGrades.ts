@@ -89,11 +89,11 @@ export async function loadPartialGrades(context: TaskContext): Promise<RecordBat
   });
   const list = parseRecordList(PARTIAL_GRADES, json);
   const [subjects, users] = await Promise.all([
-    lookups.resolve(
+    lookups.resolveEntries(
       SUBJECTS_BY_LID,
       list.rows.map((row) => row.subjectId),
     ),
-    lookups.resolve(
+    lookups.resolveEntries(
       USERS_BY_LID,
       list.rows.map((row) => row.teacherId),
     ),

@@ -32,7 +32,7 @@ export async function loadPointGrades(context: TaskContext): Promise<RecordBatch
   const list = await fetchRecordList(context.dataApi, POINT_GRADES);
   const [mapSharedFields, categories] = await Promise.all([
     createSubjectGradeMapper(context, list.rows, POINT_COMMENTS),
-    context.lookups.resolve(
+    context.lookups.resolveEntries(
       POINT_CATEGORIES,
       list.rows.map((row) => row.Category),
     ),
