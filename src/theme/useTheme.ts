@@ -3,7 +3,7 @@ import { createContext, useContext } from 'react';
 import { COLORS, type Colors, type ColorScheme } from './colors';
 import { type Tint, type TintName, TINTS } from './tints';
 
-export interface Theme {
+interface Theme {
   scheme: ColorScheme;
   colors: Colors;
   tints: Record<TintName, Tint>;

@@ -20,8 +20,6 @@ interface GradeChipProps {
   size?: TileSize;
   /** Adds an outline. The surrounding row must also say "New" in its text or label. */
   isNew?: boolean;
-  /** For a grade that a retake replaced. */
-  isStruckThrough?: boolean;
   /** Wide enough for `19.5/20`, so that a column of point scores aligns. */
   isWide?: boolean;
 }
@@ -31,7 +29,6 @@ export function GradeChip({
   numeric,
   size = 'medium',
   isNew = false,
-  isStruckThrough = false,
   isWide = false,
 }: GradeChipProps) {
   const tint = getGradeTint(numeric);
@@ -45,12 +42,7 @@ export function GradeChip({
         ...(isWide && { minWidth: WIDE_CHIP_WIDTH }),
       }}
     >
-      <Text
-        variant={SIZES[size].variant}
-        tint={tint}
-        numberOfLines={1}
-        className={clsx('font-extrabold', isStruckThrough && 'line-through')}
-      >
+      <Text variant={SIZES[size].variant} tint={tint} numberOfLines={1} className="font-extrabold">
         {value}
       </Text>
     </View>

@@ -1,11 +1,9 @@
 import { clsx } from 'clsx';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Pressable } from 'react-native';
 
 import type { ColorName } from '../../theme/colors';
 import type { IconName } from '../../theme/icons';
 import { useTheme } from '../../theme/useTheme';
-import { CountBadge } from '../badges/CountBadge';
 import { Icon } from '../text/Icon';
 
 interface IconButtonProps {
@@ -15,7 +13,6 @@ interface IconButtonProps {
   /** `surface` is a filled circle for the screen background; `plain` is for cards and fields. */
   variant?: 'surface' | 'plain';
   color?: ColorName;
-  badgeCount?: number;
   isLoading?: boolean;
   isDisabled?: boolean;
 }
@@ -26,18 +23,14 @@ export function IconButton({
   onPress,
   variant = 'surface',
   color = variant === 'surface' ? 'text' : 'muted',
-  badgeCount = 0,
   isLoading = false,
   isDisabled = false,
 }: IconButtonProps) {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   return (
     <Pressable
       role="button"
-      aria-label={
-        badgeCount > 0 ? `${label}, ${t('common.newCount', { count: badgeCount })}` : label
-      }
+      aria-label={label}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={() => onPress()}
@@ -52,7 +45,6 @@ export function IconButton({
       ) : (
         <Icon name={icon} color={color} />
       )}
-      <CountBadge count={badgeCount} className="absolute -right-1 -top-1" />
     </Pressable>
   );
 }

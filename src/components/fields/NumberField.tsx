@@ -1,5 +1,4 @@
 import { clsx } from 'clsx';
-import type { Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
 import { useIsLargeText } from '../../theme/useIsLargeText';
@@ -11,7 +10,6 @@ interface NumberFieldProps extends TextInputProps {
   label: string;
   /** Turns the field red. Show the same text in a `FieldMessage` below the row. */
   error?: string | null;
-  ref?: Ref<TextInput>;
 }
 
 export function NumberField({ label, error, className, ...inputProps }: NumberFieldProps) {

@@ -1,5 +1,4 @@
 import { clsx } from 'clsx';
-import type { Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
@@ -12,7 +11,6 @@ interface SearchFieldProps extends TextInputProps {
   label: string;
   value: string;
   onChangeText: (text: string) => void;
-  ref?: Ref<TextInput>;
 }
 
 export function SearchField({ label, className, ...inputProps }: SearchFieldProps) {

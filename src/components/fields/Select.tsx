@@ -9,15 +9,12 @@ import { PickerField } from './PickerField';
 
 interface SelectProps<Value extends OptionValue> extends ChoiceProps<Value>, FieldMessageProps {
   label: string;
-  placeholder?: string;
-  className?: string;
 }
 
 export function Select<Value extends OptionValue>({
   options,
   value,
   onChange,
-  className,
   ...fieldProps
 }: SelectProps<Value>) {
   const [isExpanded, setIsExpanded] = useState(false);
@@ -28,7 +25,7 @@ export function Select<Value extends OptionValue>({
   }
 
   return (
-    <View className={className}>
+    <View>
       <PickerField
         {...fieldProps}
         value={options.find((option) => option.value === value)?.label ?? null}
