@@ -10,14 +10,21 @@ export const MAX_NOTES_LENGTH = 2000;
 const MAX_SHARE_DAYS_AHEAD = 365;
 const MAX_SHARE_DAYS_PAST = 89;
 
-/** The `message` of each issue of `eventFormSchema`; screens translate it. */
-export type EventFormErrorCode =
-  | 'topicRequired'
-  | 'topicTooLong'
-  | 'notesTooLong'
-  | 'dateInvalid'
-  | 'shareDateTooLate'
-  | 'shareDateTooEarly';
+const ERROR_CODES = [
+  'topicRequired',
+  'topicTooLong',
+  'notesTooLong',
+  'dateInvalid',
+  'shareDateTooLate',
+  'shareDateTooEarly',
+] as const;
+
+type EventFormErrorCode = (typeof ERROR_CODES)[number];
+
+/** The `message` of each issue of `eventFormSchema` is a code, which screens translate. */
+export function parseEventFormErrorCode(message?: string): EventFormErrorCode | undefined {
+  return ERROR_CODES.find((code) => code === message);
+}
 
 function createErrorParams(code: EventFormErrorCode): { error: string } {
   return { error: code };

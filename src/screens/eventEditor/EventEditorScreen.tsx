@@ -8,7 +8,7 @@ import { useOpenDeepLink } from '../../components/app/useOpenDeepLink';
 import { DeleteEventDialog } from '../../components/events/DeleteEventDialog';
 import { useOwnEventActions } from '../../components/events/useOwnEventActions';
 import { useDiscardGuard } from '../../components/forms/useDiscardGuard';
-import type { EventFormErrorCode, EventFormOutput } from '../../domain/events/eventForm';
+import { parseEventFormErrorCode, type EventFormOutput } from '../../domain/events/eventForm';
 import { joinParts } from '../../domain/text';
 import type { RootScreenProps } from '../../routes/routeParams';
 import { useServices } from '../../services/ServicesContext';
@@ -35,7 +35,7 @@ export function EventEditorScreen({ route }: RootScreenProps<'EventEditor'>) {
   const isEditing = editedEventId !== undefined;
   const openDeepLink = useOpenDeepLink();
   // Shown by the Save button, since the date and the sharing switch may not fit on one screen.
-  const dateErrorCode = form.formState.errors.date?.message as EventFormErrorCode | undefined;
+  const dateErrorCode = parseEventFormErrorCode(form.formState.errors.date?.message);
   const footerMessage = dateErrorCode ? t(`agenda.editor.errors.${dateErrorCode}`) : errorMessage;
 
   /** A link, because a notification tap can have activated another profile in the meantime. */

@@ -5,7 +5,7 @@ import { TextField } from '../../components';
 import {
   MAX_NOTES_LENGTH,
   MAX_TOPIC_LENGTH,
-  type EventFormErrorCode,
+  parseEventFormErrorCode,
 } from '../../domain/events/eventForm';
 import type { EventForm } from './useEventForm';
 
@@ -17,7 +17,7 @@ export function EventTextField({ form, name }: { form: EventForm; name: 'topic' 
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
   } = useController({ control: form.control, name });
-  const errorCode = error?.message as EventFormErrorCode | undefined;
+  const errorCode = parseEventFormErrorCode(error?.message);
 
   return (
     <TextField
