@@ -18,7 +18,7 @@ export function NotSyncingBanner() {
       const hasEnded = selectProfile(store.getState(), profileId)?.isEnrolled === false;
       if (hasEnded) showToast(t('sync.stopped.notListed'));
     },
-    onError: () => showToast(t('accounts.detail.saveFailed')),
+    onError: () => showToast(t('common.saveFailed')),
   });
 
   return (

@@ -18,7 +18,7 @@ export function StopSyncingDialog(props: StopSyncingDialogProps) {
   const { accounts } = useServices();
   const { mutate } = useMutation({
     mutationFn: () => accounts.stopSyncing(profileId),
-    onError: () => showToast(t('accounts.detail.saveFailed')),
+    onError: () => showToast(t('common.saveFailed')),
   });
 
   function stopSyncing() {

@@ -26,7 +26,7 @@ export function SyncBanner({ className }: { className?: string }) {
 
   if (hasWriteFailure) {
     const action = { label: retryLabel, onPress: () => void persistence.saveAll() };
-    const message = t('sync.banners.writeFailure');
+    const message = t('common.saveFailed');
     return <Banner variant="error" message={message} action={action} className={className} />;
   }
   if (problem === null) return null;

@@ -13,7 +13,7 @@ export function useEventFlagActions() {
   const profileId = useProfileId();
 
   function reportFailure(write: Promise<void>): void {
-    write.catch(() => showToast(t('sync.banners.writeFailure')));
+    write.catch(() => showToast(t('common.saveFailed')));
   }
 
   function setWithUndo(setFlag: (value: boolean) => Promise<void>, value: boolean, text: string) {

@@ -33,6 +33,6 @@ export function useOwnEventActions(eventId: string) {
 
   const error = saving.error ?? deletion.error;
   const errorKey =
-    error instanceof EventLimitError ? 'agenda.editor.limitReached' : 'sync.banners.writeFailure';
+    error instanceof EventLimitError ? 'agenda.editor.limitReached' : 'common.saveFailed';
   return { saving, deletion, errorMessage: error ? t(errorKey) : null };
 }

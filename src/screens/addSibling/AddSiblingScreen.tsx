@@ -67,7 +67,7 @@ function AddSibling({ account }: { account: Account }) {
       accounts.activateAndSyncProfiles(
         await accounts.addSiblings(account.id, choice.chosenStudents),
       ),
-    onError: () => showToast(t('accounts.detail.saveFailed')),
+    onError: () => showToast(t('common.saveFailed')),
   });
 
   function openHome() {

@@ -44,6 +44,6 @@ export function SendStatusBanner({
       />
     );
   }
-  if (hasWriteFailure) return <Banner variant="error" message={t('sync.banners.writeFailure')} />;
+  if (hasWriteFailure) return <Banner variant="error" message={t('common.saveFailed')} />;
   return null;
 }

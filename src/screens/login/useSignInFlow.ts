@@ -48,7 +48,7 @@ export function useSignInFlow({ loginMethodId, reloginAccountId }: RootParams['L
     onError(error) {
       // The first profile closes this screen before its save can fail.
       if (error instanceof StorageWriteError && selectProfiles(store.getState()).length === 0) {
-        showToast(t('accounts.detail.saveFailed'));
+        showToast(t('common.saveFailed'));
       }
     },
     onSettled() {

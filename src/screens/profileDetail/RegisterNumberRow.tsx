@@ -22,7 +22,7 @@ export function RegisterNumberRow() {
       device.haptics.playLightImpact();
       setIsEditing(false);
     },
-    onError: () => setError(t('accounts.detail.saveFailed')),
+    onError: () => setError(t('common.saveFailed')),
   });
 
   function changeText(newText: string) {

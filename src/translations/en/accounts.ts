@@ -67,7 +67,6 @@ export const accounts = {
     stopSyncingTitle: 'Stop syncing this profile?',
     stopSyncingMessage:
       'Its grades and messages stay on this phone, and Kajet stops asking for a login. You can resume at any time.',
-    saveFailed: 'Couldn’t save to this phone. Free up some storage.',
   },
   registerNumber: {
     title: 'Register number',

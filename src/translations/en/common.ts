@@ -64,6 +64,7 @@ export const common = {
   new: 'New',
   none: 'None',
   off: 'Off',
+  saveFailed: 'Couldn’t save to this phone. Free up some storage.',
   newCount_one: '{{count}} new',
   newCount_other: '{{count}} new',
   lessonNumber: 'Lesson {{slot}}',

@@ -11,7 +11,6 @@ export const sync = {
     needsRelogin: 'Your login has expired, so nothing new arrives.',
     lastSyncedToday: 'Last synced at {{time}}.',
     lastSynced: 'Last synced {{time}}.',
-    writeFailure: 'Couldn’t save to this phone. Free up some storage.',
     outdated: 'This couldn’t be refreshed, so it may be out of date.',
     unreadable: 'Some data from the e-journal could not be read.',
   },

@@ -72,7 +72,6 @@ export const accounts: PolishTranslation<typeof english> = {
     stopSyncingTitle: 'Wyłączyć synchronizację profilu?',
     stopSyncingMessage:
       'Oceny i wiadomości zostaną w telefonie, a Kajet przestanie prosić o logowanie. Synchronizację można w\u00A0każdej chwili wznowić.',
-    saveFailed: 'Nie udało się zapisać danych. Zwolnij miejsce w telefonie.',
   },
   registerNumber: {
     title: 'Numer w dzienniku',

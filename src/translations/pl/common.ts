@@ -67,6 +67,7 @@ export const common: PolishTranslation<typeof english> = {
   new: 'Nowe',
   none: 'Brak',
   off: 'Wył.',
+  saveFailed: 'Nie udało się zapisać danych. Zwolnij miejsce w telefonie.',
   newCount_one: '{{count}} nowa',
   newCount_few: '{{count}} nowe',
   newCount_many: '{{count}} nowych',

@@ -14,7 +14,6 @@ export const sync: PolishTranslation<typeof english> = {
     needsRelogin: 'Sesja wygasła, więc dane się nie odświeżają.',
     lastSyncedToday: 'Dane z godz. {{time}}.',
     lastSynced: 'Ostatnie dane: {{time}}.',
-    writeFailure: 'Nie udało się zapisać danych. Zwolnij miejsce w telefonie.',
     outdated: 'Nie udało się odświeżyć tych danych. Mogą być nieaktualne.',
     unreadable: 'Części danych z e-dziennika nie udało się odczytać.',
   },
