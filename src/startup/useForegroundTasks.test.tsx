@@ -1,8 +1,7 @@
 import { act } from '@testing-library/react-native';
-import { AppState } from 'react-native';
 
 import { advanceClock, installSchoolDayClock } from '../../test/support/clock';
-import { renderApp, setIsOnline, waitUntilIdle } from '../../test/support/renderApp';
+import { renderApp, resumeApp, setIsOnline, waitUntilIdle } from '../../test/support/renderApp';
 import { changeSettings, createSyncedPhone } from '../../test/support/syncedPhone';
 
 const MINUTE_MS = 60_000;
@@ -12,7 +11,6 @@ installSchoolDayClock();
 let phone, profileId, setIntervalSpy;
 
 beforeEach(async () => {
-  jest.mocked(AppState.addEventListener).mockClear();
   setIntervalSpy = jest.spyOn(global, 'setInterval');
   ({
     phone,
@@ -27,10 +25,7 @@ const getSyncAgeMinutes = () => (Date.now() - phone.getProfile(profileId).lastSy
 
 async function resumeAppAfter(minuteCount: number) {
   advanceClock(minuteCount * MINUTE_MS);
-  const listeners = [...jest.mocked(AppState.addEventListener).mock.calls];
-  await act(async () => {
-    for (const [type, listener] of listeners) if (type === 'change') listener('active');
-  });
+  resumeApp();
   await waitUntilIdle(phone);
 }
 

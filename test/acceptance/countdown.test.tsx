@@ -1,10 +1,9 @@
-import { act, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { screen } from '@testing-library/react-native';
 
 import { LIBRUS_LOGINS } from '../../dev/journals/librus/testLogins';
 import { settingsChanged } from '../../src/store/settings/settingsSlice';
 import { installSchoolDayClock, setClock } from '../support/clock';
-import { renderApp } from '../support/renderApp';
+import { renderApp, resumeApp } from '../support/renderApp';
 import { createTestPhone } from '../support/testPhone';
 
 installSchoolDayClock();
@@ -16,16 +15,6 @@ async function openHome(dateTime: string, bellOffsetSec = 0) {
   phone.store.dispatch(settingsChanged({ bellOffsetSec }));
   await renderApp(phone);
 }
-
-/** Calls the `AppState` listeners as the system does, without letting any timer run. */
-function resumeApp() {
-  const listeners = [...jest.mocked(AppState.addEventListener).mock.calls];
-  act(() => {
-    for (const [type, listener] of listeners) if (type === 'change') listener('active');
-  });
-}
-
-beforeEach(() => jest.mocked(AppState.addEventListener).mockClear());
 
 it('Acceptance 8: shows 01:10 at 10:44:00 for a lesson ending at 10:45:00 with offset +10 s', async () => {
   await openHome('2027-01-13 10:44:00', 10);

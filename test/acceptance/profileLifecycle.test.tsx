@@ -1,5 +1,4 @@
 import { act, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
 
 import { LIBRUS_LOGINS, PASSWORD } from '../../dev/journals/librus/testLogins';
 import * as lastSyncCardModule from '../../src/screens/home/LastSyncCard';
@@ -10,6 +9,7 @@ import {
   openTab,
   pressControl,
   renderApp,
+  resumeApp,
   typeText,
   waitUntilIdle,
 } from '../support/renderApp';
@@ -66,15 +66,13 @@ it('leads from the remembered term to a new grade of the other term', async () =
 });
 
 it('returns the timetable to the current week when its week has passed', async () => {
-  jest.mocked(AppState.addEventListener).mockClear();
   const { phone } = await createSyncedPhone();
   await renderApp(phone);
   await openLink(phone, { target: 'timetable', date: '2027-01-13' });
   expect(screen.getByText(/^11–1\d January/)).toBeOnTheScreen();
 
   setClock('2027-01-19 07:00');
-  const listeners = [...jest.mocked(AppState.addEventListener).mock.calls];
-  await act(async () => listeners.forEach(([, listener]) => listener('active')));
+  resumeApp();
   await waitUntilIdle(phone);
 
   expect(screen.getByText(/^18–2\d January/)).toBeOnTheScreen();

@@ -1,5 +1,6 @@
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { delay } from 'es-toolkit';
+import { AppState } from 'react-native';
 
 import type { TestLogin } from '../../dev/journals/fakeJournal';
 import { App } from '../../src/App';
@@ -40,6 +41,8 @@ export async function waitForToast(text: string | RegExp) {
 
 /** Opens the whole app on `phone`, sharing its services, and waits for the launch sync. */
 export async function renderApp(phone: TestPhone) {
+  // `resumeApp` must not reach the listeners of an earlier render.
+  jest.mocked(AppState.addEventListener).mockClear();
   // `openServices` finds the phone's services by the identity of the device object.
   const view = render(<App device={Object.assign(phone.device, fakeComponents)} />);
   await waitFor(() => expect(screen.toJSON()).not.toBeNull());
@@ -77,6 +80,14 @@ export async function openLink(phone: TestPhone, link: DeepLink) {
 
 export async function setIsOnline(phone: TestPhone, isOnline: boolean) {
   await act(async () => phone.device.connectivity.setIsOnline(isOnline));
+}
+
+/** Brings the app to the foreground as the system does, without letting any timer run. */
+export function resumeApp() {
+  const subscriptions = [...jest.mocked(AppState.addEventListener).mock.calls];
+  act(() => {
+    for (const [type, listener] of subscriptions) if (type === 'change') listener('active');
+  });
 }
 
 /** Syncs every profile while the app is open. */

@@ -1,5 +1,5 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Appearance, AppState } from 'react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Appearance } from 'react-native';
 
 import { LIBRUS_LOGINS } from '../../../dev/journals/librus/testLogins';
 import { PICKER_INPUT_TEST_ID } from '../../../test/fakes/fakeComponents';
@@ -8,6 +8,7 @@ import {
   openLink,
   pressControl,
   renderApp,
+  resumeApp,
   syncApp,
   typeText,
   waitForToast,
@@ -165,8 +166,7 @@ it('shows the denied-permission hint until the user returns with the permission'
   expect(phone.device.links.settingsOpenCount).toBe(1);
 
   phone.device.notifications.permission = 'granted';
-  const [, onAppStateChange] = jest.mocked(AppState.addEventListener).mock.lastCall;
-  await act(async () => onAppStateChange('active'));
+  resumeApp();
   await waitUntilIdle(phone);
 
   expect(screen.queryByText('Open system settings')).toBeNull();
