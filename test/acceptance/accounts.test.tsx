@@ -165,7 +165,7 @@ describe('adding an account', () => {
 });
 
 describe('the switcher', () => {
-  it('shows new items and expired logins, and activates the tapped profile', async () => {
+  it('shows new items and expired logins', async () => {
     const phone = await createTestPhone();
     await phone.signIn(LIBRUS_LOGINS.konto);
     await phone.signIn(VULCAN_LOGINS.token);
@@ -176,6 +176,12 @@ describe('the switcher', () => {
     await pressControl(/^Switch profile/);
     expect(screen.getByRole('radio', { name: /Jan Kowalski/ })).toHaveTextContent(/1 new/);
     expect(screen.getByRole('radio', { name: /Tymon/ })).toHaveTextContent(/Sign in again/);
+  });
+
+  it('activates the tapped profile', async () => {
+    const { phone } = await renderSignedInApp(LIBRUS_LOGINS.konto);
+
+    await pressControl(/^Switch profile/);
     await pressControl(/Jan Kowalski/, 'radio');
 
     expect(await findHeader('Jan Kowalski')).toBeOnTheScreen();

@@ -56,13 +56,21 @@ it('Acceptance 6: a shared quiz appears on a classmate’s phone, which can only
   expect(screen.queryByText('Czasowniki')).toBeNull();
 });
 
-it('starts with sharing off, and names the audience and a parent author', async () => {
+async function openEditorAsParent() {
   const cloud = createFakeCloudServer().createBackend();
   await openAgenda((await signInClassMember(LIBRUS_LOGINS.parent, cloud)).phone);
-
   await pressControl('New event');
+}
+
+it('starts with sharing off', async () => {
+  await openEditorAsParent();
 
   expect(screen.getByRole('switch', { name: 'Share with class' })).not.toBeChecked();
+});
+
+it('names the audience and a parent author before sharing', async () => {
+  await openEditorAsParent();
+
   expect(screen.getByText(/^7B will see it from \S+ K\. \(parent\)$/)).toBeOnTheScreen();
   expect(screen.getByText(/^Shares are not private/)).toBeOnTheScreen();
 });

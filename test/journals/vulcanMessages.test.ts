@@ -79,11 +79,15 @@ describe('sending', () => {
     };
   }
 
-  it('lists the form tutor apart, and teachers with their subjects', async () => {
+  it('lists the form tutor in a separate group', async () => {
     const { recipients } = await createDraft();
     expect(recipients.filter(({ group }) => group === 'formTutors')).toMatchObject([
       { name: 'Nowak Anna' },
     ]);
+  });
+
+  it('lists teachers with their subjects', async () => {
+    const { recipients } = await createDraft();
     expect(recipients.map(({ description }) => description).join()).toContain('Matematyka');
   });
 

@@ -47,13 +47,18 @@ it('copies the address of the page', async () => {
   expect(phone.device.clipboard.text).toBe(cloud.browserPageUrl);
 });
 
-it('links by a code in any case, with spaces, and lists the browser and the date', async () => {
+it('links by a code in any letter case and with spaces', async () => {
   await openComputerLinks();
   await submitCode(' kaje t001 ');
   expect(browser.isLinked()).toBe(true);
+  expect(screen.getByLabelText('Code')).toHaveDisplayValue('');
+});
+
+it('lists a new link with its browser and date', async () => {
+  await openComputerLinks();
+  await submitCode(browser.code);
   expect(screen.getByText(BROWSER_NAME)).toBeOnTheScreen();
   expect(screen.getByText('Linked 13 January 2027, 10:22')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Code')).toHaveDisplayValue('');
 });
 
 it('spends no attempt on a code of the wrong length', async () => {

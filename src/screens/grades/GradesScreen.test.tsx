@@ -38,19 +38,27 @@ describe('Grades', () => {
     expectSubjectTexts('Fizyka', ['4.00', '18/20', 'Points 90%']);
   });
 
-  it('opens on Year with final grades, and averages the term grades in a term', async () => {
-    await renderGrades([
-      { subject: 'Biologia', value: '5', kind: 'semester' },
-      { subject: 'Biologia', value: '5', kind: 'proposed', term: 2 },
-      { subject: 'Biologia', value: 'celujący', kind: 'final', term: 2 },
-      { subject: 'Chemia', value: '4', kind: 'semester' },
-      { subject: 'Fizyka', value: 'nł', kind: 'semester' },
-      { value: 'wzorowe', scale: 'behaviour', kind: 'semester' },
-    ]);
+  const FINAL_GRADES = [
+    { subject: 'Biologia', value: '5', kind: 'semester' },
+    { subject: 'Biologia', value: '5', kind: 'proposed', term: 2 },
+    { subject: 'Biologia', value: 'celujący', kind: 'final', term: 2 },
+    { subject: 'Chemia', value: '4', kind: 'semester' },
+    { subject: 'Fizyka', value: 'nł', kind: 'semester' },
+    { value: 'wzorowe', scale: 'behaviour', kind: 'semester' },
+  ];
+
+  it('opens on Year, with the proposed and final grades', async () => {
+    await renderGrades(FINAL_GRADES);
+
     expect(screen.getByRole('tab', { name: 'Year' })).toBeSelected();
     expectSubjectTexts('Biologia', ['Proposed 5', 'Final celujący']);
+  });
+
+  it('averages the term grades in a term', async () => {
+    await renderGrades(FINAL_GRADES);
 
     await pressControl('Term 1', 'tab');
+
     expect(screen.getByLabelText('Overall average: 4.50')).toBeOnTheScreen();
     expectSubjectTexts('Fizyka', ['Final nł']);
     expect(screen.getByRole('heading', { name: 'Behaviour' })).toBeOnTheScreen();

@@ -16,9 +16,13 @@ const expectSimulated = (text) =>
   expect(screen.getByLabelText(`Simulated: ${text}`)).toBeOnTheScreen();
 
 describe('Simulator', () => {
-  it('keeps an unedited 6+, and reads 4+, 4,5 and 4.5 alike', async () => {
+  it('keeps an unedited 6+', async () => {
     await openSimulator([{ value: '6+' }]);
     expectSimulated('6.50');
+  });
+
+  it('reads 4+, 4,5 and 4.5 alike', async () => {
+    await openSimulator([{ value: '6+' }]);
     for (const text of ['4+', '4,5', '4.5']) {
       await typeText(/^Value of grade 1/, text);
       expectSimulated('4.50');

@@ -68,7 +68,7 @@ describe('removing a profile', () => {
     await waitUntil(() => expect(phone.journals.vulcan.getDevices()).toEqual([]));
   });
 
-  it('works offline', async () => {
+  it('deletes the profile and its credentials offline', async () => {
     const [profileId] = await phone.addAccount(VULCAN_LOGINS.student);
     phone.device.connectivity.setIsOnline(false);
 
