@@ -4,7 +4,7 @@ import type { MessageFolder, ScopeState } from '../../domain/model';
 import { hasElapsed } from '../../domain/sync/syncSchedule';
 import { toJournalFailure } from '../../journals/journalError';
 import type { SyncTask } from '../../journals/syncTask';
-import { selectProfile } from '../../store/accounts/accountSelectors';
+import { selectIsEnrolled } from '../../store/accounts/accountSelectors';
 import { changesSeen } from '../../store/changes/changesSlice';
 import { selectCollection, selectScope } from '../../store/journal/journalSelectors';
 import { mergeCollection } from '../../store/journal/journalThunks';
@@ -93,7 +93,7 @@ export function createMailbox(
   }
 
   async function fetchOlderMessages(profileId: string, folder: MessageFolder) {
-    if (!selectProfile(store.getState(), profileId)?.isEnrolled) return null;
+    if (!selectIsEnrolled(store.getState(), profileId)) return null;
     const connection = await sessions.connectProfile(profileId);
     const countMessages = () => selectCollection(store.getState(), profileId, folder).length;
     const initialCount = countMessages();

@@ -6,7 +6,7 @@ import { isLoginRefusal, isUnavailability } from '../../domain/sync/failures';
 import { hasElapsed } from '../../domain/sync/syncSchedule';
 import { toJournalFailure } from '../../journals/journalError';
 import type { SyncTask } from '../../journals/syncTask';
-import { selectProfile, selectProfileAccount } from '../../store/accounts/accountSelectors';
+import { selectIsEnrolled, selectProfileAccount } from '../../store/accounts/accountSelectors';
 import { syncFailed, syncSucceeded } from '../../store/accounts/accountsSlice';
 import { expireLessonChanges } from '../../store/changes/changeThunks';
 import { selectCollection } from '../../store/journal/journalSelectors';
@@ -40,7 +40,7 @@ export function createJournalSyncService(serviceContext: ServiceContext) {
 
   function canSync(profileId: string): boolean {
     const state = store.getState();
-    const isEnrolled = selectProfile(state, profileId)?.isEnrolled ?? false;
+    const isEnrolled = selectIsEnrolled(state, profileId);
     return isEnrolled && selectProfileAccount(state, profileId)?.status !== 'needsRelogin';
   }
 

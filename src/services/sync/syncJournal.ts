@@ -8,7 +8,7 @@ import {
 } from '../../domain/sync/syncSchedule';
 import { toJournalFailure } from '../../journals/journalError';
 import type { SyncTask } from '../../journals/syncTask';
-import { selectProfile, selectProfileAccount } from '../../store/accounts/accountSelectors';
+import { selectIsEnrolled, selectProfileAccount } from '../../store/accounts/accountSelectors';
 import { selectCollection, selectScope } from '../../store/journal/journalSelectors';
 import type { ProfileConnection } from '../accounts/sessionPool';
 import type { ServiceContext } from '../serviceContext';
@@ -86,7 +86,7 @@ export async function syncJournal(
   store.dispatch(recordScope(profileId, { id: IDENTITY_SCOPE_KEY, resource: 'identity', failure }));
 
   if (!student) return earlyOutcomes ?? [failure];
-  if (!selectProfile(store.getState(), profileId)?.isEnrolled) return [null];
+  if (!selectIsEnrolled(store.getState(), profileId)) return [null];
   if (earlyOutcomes && isEqual(getTaskInputs(student), getTaskInputs(storedStudent))) {
     return earlyOutcomes;
   }

@@ -1,5 +1,5 @@
 import { getRegisterNumber } from '../../domain/luckyNumber';
-import type { Account, Profile, Student } from '../../domain/model';
+import type { Account, DateString, Profile, Student } from '../../domain/model';
 import { MAX_CONSECUTIVE_FAILURES } from '../../domain/sync/failures';
 import type { RootState } from '../rootReducer';
 
@@ -24,6 +24,15 @@ export function selectProfileAccount(state: RootState, profileId: string): Accou
 
 export function selectSchoolYear(state: RootState, profileId: string) {
   return selectProfile(state, profileId)?.schoolYear;
+}
+
+/** Empty for a profile that has been removed. */
+export function selectYearStartDate(state: RootState, profileId: string): DateString {
+  return selectSchoolYear(state, profileId)?.startDate ?? '';
+}
+
+export function selectIsEnrolled(state: RootState, profileId: string): boolean {
+  return selectProfile(state, profileId)?.isEnrolled ?? false;
 }
 
 export function selectRegisterNumber(state: RootState, profileId: string): number | null {

@@ -9,8 +9,7 @@ import {
   type Timestamp,
 } from '../../domain/model';
 import { isUnavailability } from '../../domain/sync/failures';
-import { selectCollection } from '../journal/journalSelectors';
-import type { RootState } from '../rootReducer';
+import { createCollectionSelector } from '../journal/journalSelectors';
 
 type ReportOutcome = 'loaded' | 'partial' | 'unavailable' | 'failed';
 
@@ -65,7 +64,7 @@ function createEntry(resource: ReportEntry['resource'], allScopes: ScopeState[])
 
 /** The last sync of each resource that has had one. */
 export const selectReportEntries = createSelector(
-  [(state: RootState, profileId: string) => selectCollection(state, profileId, 'scopes')],
+  [createCollectionSelector('scopes')],
   (scopes): ReportEntry[] =>
     (['identity', ...RESOURCES] as const).flatMap((resource) => {
       const resourceScopes = scopes.filter((scope) => scope.resource === resource);

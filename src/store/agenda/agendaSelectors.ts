@@ -7,8 +7,8 @@ import {
   fromSharedEvent,
 } from '../../domain/events/agendaEvent';
 import type { AgendaEvent } from '../../domain/model';
-import { selectSchoolYear } from '../accounts/accountSelectors';
-import { selectCollection } from '../journal/journalSelectors';
+import { selectYearStartDate } from '../accounts/accountSelectors';
+import { createCollectionSelector } from '../journal/journalSelectors';
 import type { RootState } from '../rootReducer';
 import {
   selectAllOwnEvents,
@@ -24,11 +24,7 @@ const mapOwnEvent = weakMapMemoize(fromOwnEvent);
 const mapSharedEvent = weakMapMemoize(fromSharedEvent);
 
 const selectJournalEvents = createSelector(
-  [
-    (state: RootState, profileId: string) => selectCollection(state, profileId, 'tests'),
-    (state: RootState, profileId: string) => selectCollection(state, profileId, 'homework'),
-    (state: RootState, profileId: string) => selectSchoolYear(state, profileId)?.startDate ?? '',
-  ],
+  [createCollectionSelector('tests'), createCollectionSelector('homework'), selectYearStartDate],
   (tests, homework, startDate) => [...tests, ...homework].filter(({ date }) => date >= startDate),
 );
 

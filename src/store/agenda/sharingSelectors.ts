@@ -2,7 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 
 import type { OwnEvent, SharedEvent } from '../../domain/model';
 import { selectProfile } from '../accounts/accountSelectors';
-import { selectCollection } from '../journal/journalSelectors';
+import { createCollectionSelector } from '../journal/journalSelectors';
 import type { RootState } from '../rootReducer';
 import { DEFAULT_EVENT_FLAGS, type EventFlags } from './eventFlagsSlice';
 
@@ -30,7 +30,7 @@ export function selectSharingClassKey(state: RootState, profileId: string): stri
 /** What the class shared, hidden or not, without the copies of the profile's own events. */
 export const selectReceivedEvents = createSelector(
   [
-    (state: RootState, profileId: string) => selectCollection(state, profileId, 'sharedEvents'),
+    createCollectionSelector('sharedEvents'),
     (state: RootState, profileId: string) => selectProfile(state, profileId)?.classKey,
     selectAllOwnEvents,
     selectShareQueue,

@@ -9,12 +9,12 @@ import {
 } from '../../domain/attendance/attendanceSummary';
 import { filterByPeriod, type Period } from '../../domain/period';
 import { selectProfile, selectSchoolYear } from '../accounts/accountSelectors';
-import { selectCollection, selectIsResourceAvailable } from '../journal/journalSelectors';
+import { createCollectionSelector, selectIsResourceAvailable } from '../journal/journalSelectors';
 import type { RootState } from '../rootReducer';
 
 const selectAttendanceEntries = createSelector(
   [
-    (state: RootState, profileId: string) => selectCollection(state, profileId, 'attendance'),
+    createCollectionSelector('attendance'),
     selectSchoolYear,
     (_state: RootState, _profileId: string, period: Period) => period,
   ],

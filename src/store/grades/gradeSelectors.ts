@@ -9,7 +9,7 @@ import type { Grade } from '../../domain/model';
 import type { Period } from '../../domain/period';
 import { selectSchoolYear } from '../accounts/accountSelectors';
 import { selectUnseenRecordIds } from '../changes/changeSelectors';
-import { selectCollection } from '../journal/journalSelectors';
+import { createCollectionSelector } from '../journal/journalSelectors';
 import type { RootState } from '../rootReducer';
 import {
   selectAverageOptions,
@@ -22,9 +22,7 @@ const RECENT_GRADE_COUNT = 5;
 /** The start year of a profile that has been removed; no grade has it. */
 const NO_START_YEAR = 0;
 
-function selectStoredGrades(state: RootState, profileId: string) {
-  return selectCollection(state, profileId, 'grades');
-}
+const selectStoredGrades = createCollectionSelector('grades');
 
 export function selectCurrentStartYear(state: RootState, profileId: string): number {
   return selectSchoolYear(state, profileId)?.startYear ?? NO_START_YEAR;

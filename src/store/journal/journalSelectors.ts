@@ -8,7 +8,7 @@ import {
 } from '../../domain/sync/collections';
 import { isUnavailability } from '../../domain/sync/failures';
 import { getResourceStatus, type ResourceStatus } from '../../domain/sync/resourceStatus';
-import { selectProfile } from '../accounts/accountSelectors';
+import { selectIsEnrolled, selectProfile } from '../accounts/accountSelectors';
 import type { RootState } from '../rootReducer';
 
 /** The records are sorted as `COLLECTION_ORDERS` says, and span every stored school year. */
@@ -18,6 +18,11 @@ export function selectCollection<Name extends CollectionName>(
   name: Name,
 ): Collections[Name] {
   return (state.journal[profileId] ?? EMPTY_COLLECTIONS)[name];
+}
+
+/** Returns `selectCollection` for one `name`, as an input of `createSelector`. */
+export function createCollectionSelector<Name extends CollectionName>(name: Name) {
+  return (state: RootState, profileId: string) => selectCollection(state, profileId, name);
 }
 
 export function selectIsJournalLoaded(state: RootState, profileId: string): boolean {
@@ -48,9 +53,9 @@ export const selectResourceStatus: (
   weekStart?: DateString,
 ) => ResourceStatus = createSelector(
   [
-    (state: RootState, profileId: string) => selectCollection(state, profileId, 'scopes'),
+    createCollectionSelector('scopes'),
     (state: RootState, profileId: string) => selectProfile(state, profileId)?.features,
-    (state: RootState, profileId: string) => selectProfile(state, profileId)?.isEnrolled,
+    selectIsEnrolled,
     (_state: RootState, _profileId: string, resource: Resource) => resource,
     (_state: RootState, _profileId: string, _resource: Resource, weekStart?: DateString) =>
       weekStart,

@@ -3,19 +3,21 @@ import { createSelector } from '@reduxjs/toolkit';
 import { createAddressBook } from '../../domain/messages/addressBook';
 import { getSearchEntry } from '../../domain/messages/messageSearch';
 import type { Message, MessageBody, MessageFolder } from '../../domain/model';
-import { selectProfile } from '../accounts/accountSelectors';
-import { selectCollection, selectResourceStatus } from '../journal/journalSelectors';
+import { selectIsEnrolled } from '../accounts/accountSelectors';
+import {
+  createCollectionSelector,
+  selectCollection,
+  selectResourceStatus,
+} from '../journal/journalSelectors';
 import type { RootState } from '../rootReducer';
 
 function createIdMap<Item extends { id: string }>(records: readonly Item[]): Map<string, Item> {
   return new Map(records.map((record) => [record.id, record]));
 }
 
-const selectInbox = (state: RootState, profileId: string) =>
-  selectCollection(state, profileId, 'inbox');
+const selectInbox = createCollectionSelector('inbox');
 
-const selectSent = (state: RootState, profileId: string) =>
-  selectCollection(state, profileId, 'sent');
+const selectSent = createCollectionSelector('sent');
 
 export const selectUnreadCount = createSelector(
   [selectInbox],
@@ -35,9 +37,8 @@ const selectMessagesById = createSelector([selectInbox, selectSent], (inbox, sen
   createIdMap([...inbox, ...sent]),
 );
 
-const selectBodiesById = createSelector(
-  [(state: RootState, profileId: string) => selectCollection(state, profileId, 'messageBodies')],
-  (bodies) => createIdMap(bodies),
+const selectBodiesById = createSelector([createCollectionSelector('messageBodies')], (bodies) =>
+  createIdMap(bodies),
 );
 
 export function selectMessage(
@@ -63,13 +64,13 @@ export const selectSearchEntries = createSelector(
 );
 
 export const selectAddressBook = createSelector(
-  [(state: RootState, profileId: string) => selectCollection(state, profileId, 'recipients')],
+  [createCollectionSelector('recipients')],
   createAddressBook,
 );
 
 /** False on a free eduVULCAN account, which only the first sync reveals, and after the enrolment. */
 export function selectCanSendMessages(state: RootState, profileId: string): boolean {
-  const isEnrolled = selectProfile(state, profileId)?.isEnrolled ?? false;
+  const isEnrolled = selectIsEnrolled(state, profileId);
   const status = selectResourceStatus(state, profileId, 'inbox');
   return isEnrolled && status.state !== 'unavailable' && status.state !== 'pending';
 }

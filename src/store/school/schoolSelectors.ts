@@ -1,27 +1,17 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { selectSchoolYear } from '../accounts/accountSelectors';
-import { selectCollection } from '../journal/journalSelectors';
-import type { RootState } from '../rootReducer';
-
-const selectYearStartDate = (state: RootState, profileId: string) =>
-  selectSchoolYear(state, profileId)?.startDate ?? '';
+import { selectYearStartDate } from '../accounts/accountSelectors';
+import { createCollectionSelector } from '../journal/journalSelectors';
 
 /** This school year's comments, newest first. */
 export const selectNotes = createSelector(
-  [
-    (state: RootState, profileId: string) => selectCollection(state, profileId, 'notes'),
-    selectYearStartDate,
-  ],
+  [createCollectionSelector('notes'), selectYearStartDate],
   (notes, startDate) => notes.filter(({ date }) => date >= startDate).reverse(),
 );
 
 /** Newest first. One that was published in the holidays is included if it lasts into this year. */
 export const selectAnnouncements = createSelector(
-  [
-    (state: RootState, profileId: string) => selectCollection(state, profileId, 'announcements'),
-    selectYearStartDate,
-  ],
+  [createCollectionSelector('announcements'), selectYearStartDate],
   (announcements, startDate) =>
     announcements.filter(({ date, endDate }) => (endDate ?? date) >= startDate).reverse(),
 );

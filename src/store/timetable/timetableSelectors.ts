@@ -13,21 +13,17 @@ import {
 } from '../../domain/timetable/schoolDay';
 import { createWeekGrid } from '../../domain/timetable/weekGrid';
 import { selectRegisterNumber } from '../accounts/accountSelectors';
-import { selectCollection, selectIsResourceAvailable } from '../journal/journalSelectors';
+import { createCollectionSelector, selectIsResourceAvailable } from '../journal/journalSelectors';
 import type { RootState } from '../rootReducer';
 
 const selectDateArgument = (_state: RootState, _profileId: string, date: DateString) => date;
 
-const selectLessons = (state: RootState, profileId: string) =>
-  selectCollection(state, profileId, 'lessons');
+const selectLessons = createCollectionSelector('lessons');
 
 export const selectBellOffset = (state: RootState) => state.settings.bellOffsetSec;
 
 export const selectTimetable = createSelector(
-  [
-    selectLessons,
-    (state: RootState, profileId: string) => selectCollection(state, profileId, 'freeDays'),
-  ],
+  [selectLessons, createCollectionSelector('freeDays')],
   createTimetable,
 );
 
@@ -83,7 +79,7 @@ export const selectLuckyNumberStatus = createSelector(
   [
     (state: RootState, profileId: string) =>
       selectIsResourceAvailable(state, profileId, 'luckyNumbers'),
-    (state: RootState, profileId: string) => selectCollection(state, profileId, 'luckyNumbers'),
+    createCollectionSelector('luckyNumbers'),
     selectDateArgument,
     selectRegisterNumber,
   ],
