@@ -23,7 +23,7 @@ export function createBrowserNotificationGateway(): NotificationGateway {
     registerDevice: async () => undefined,
     getPermission: async () => toPermission(Notification.permission),
     requestPermission: async () => toPermission(await Notification.requestPermission()),
-    takeInitialTapUrl: async () => null,
+    consumeInitialTapUrl: async () => null,
     subscribeToTaps: tapListeners.subscribe,
   };
 }

@@ -16,7 +16,7 @@ export function DeepLinkListener() {
     }
 
     void notifications
-      .takeInitialTapUrl()
+      .consumeInitialTapUrl()
       .then(async (tapUrl) => openUrl(tapUrl ?? (await links.getInitialUrl())));
     const unsubscribers = [links.subscribe(openUrl), notifications.subscribeToTaps(openUrl)];
     return () => unsubscribers.forEach((unsubscribe) => unsubscribe());

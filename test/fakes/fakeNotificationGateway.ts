@@ -53,7 +53,7 @@ export function createFakeNotificationGateway(): FakeNotificationGateway {
       if (gateway.permission === 'undetermined') gateway.permission = gateway.permissionAnswer;
       return gateway.permission;
     },
-    async takeInitialTapUrl() {
+    async consumeInitialTapUrl() {
       const url = gateway.initialTapUrl;
       gateway.initialTapUrl = null;
       return url;

@@ -59,7 +59,7 @@ it('returns the link of the tap that started the app, and clears the tap', async
   const { request } = await scheduleGrade(false);
   Notifications.getLastNotificationResponse.mockReturnValue({ notification: { request } });
 
-  expect(await createDeviceNotificationGateway().takeInitialTapUrl()).toBe(DEEP_LINK_URL);
+  expect(await createDeviceNotificationGateway().consumeInitialTapUrl()).toBe(DEEP_LINK_URL);
   expect(Notifications.clearLastNotificationResponse).toHaveBeenCalled();
 });
 

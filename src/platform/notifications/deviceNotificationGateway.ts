@@ -74,7 +74,7 @@ export function createDeviceNotificationGateway(): NotificationGateway {
       const { status } = await Notifications.requestPermissionsAsync();
       return status === 'granted' ? 'granted' : 'denied';
     },
-    takeInitialTapUrl: async () => consumeTapUrl(Notifications.getLastNotificationResponse()),
+    consumeInitialTapUrl: async () => consumeTapUrl(Notifications.getLastNotificationResponse()),
     subscribeToTaps(listener) {
       const subscription = Notifications.addNotificationResponseReceivedListener((response) => {
         const deepLinkUrl = consumeTapUrl(response);

@@ -32,7 +32,7 @@ export interface NotificationGateway {
   getPermission(): Promise<NotificationPermission>;
   requestPermission(): Promise<NotificationPermission>;
   /** Returns the `deepLinkUrl` of the tap that started the app, and null on every later call. */
-  takeInitialTapUrl(): Promise<string | null>;
+  consumeInitialTapUrl(): Promise<string | null>;
   /** Reports taps while the app runs. Returns a function that removes the listener. */
   subscribeToTaps(listener: (deepLinkUrl: string) => void): () => void;
 }

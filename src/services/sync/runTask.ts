@@ -64,8 +64,9 @@ function storeBatch(
     if (task.resource === 'inbox' || task.resource === 'sent') {
       dispatch(reconcileMessages(profileId, batch.messageBodies ?? []));
     }
-    if (batch.classKey)
+    if (batch.classKey) {
       dispatch(profileUpdated({ profileId, fields: { classKey: batch.classKey } }));
+    }
   };
 }
 

@@ -29,8 +29,9 @@ export function updateStudent(profileId: string, student: Student): AppThunk {
 
     if (!isSameYear) {
       // Last year's records leave the screens that clear their marks; messages stay in the inbox.
-      for (const kind of without(CHANGE_KINDS, 'message'))
+      for (const kind of without(CHANGE_KINDS, 'message')) {
         dispatch(changesSeen({ profileId, kind }));
+      }
     }
     if (!isSameClass) {
       // The new class's first load reports no changes, and its subjects and teachers have new ids.
