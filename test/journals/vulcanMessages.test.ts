@@ -144,7 +144,7 @@ describe('sending', () => {
 });
 
 describe('an attachment', () => {
-  async function download(fileName, { maxBytes = 1_000_000, fault } = {}) {
+  async function downloadFile(fileName, { maxBytes = 1_000_000, fault } = {}) {
     const { session, profile, body, network } = await receiveMessage([fileName]);
     if (fault) network.faultRules.push({ urlPattern: /pliki/, fault });
     const options = { maxBytes, onProgress: () => {} };
@@ -157,31 +157,31 @@ describe('an attachment', () => {
   }
 
   it("is downloaded through a redirect, without the journal's headers", async () => {
-    const { result, lastRequest } = await download('Zgoda.pdf');
+    const { result, lastRequest } = await downloadFile('Zgoda.pdf');
     expect(result).toMatchObject({ kind: 'file', mimeType: 'application/pdf' });
     expect(Object.keys(lastRequest.headers)).toEqual(['accept']);
   });
 
   it('that leads to a page is left to the browser', async () => {
-    const { result, lastRequest } = await download('Zdjęcia');
+    const { result, lastRequest } = await downloadFile('Zdjęcia');
     expect(result).toEqual({ kind: 'webPage', url: lastRequest.url });
   });
 
   it('that needs a sign-in is left to the browser', async () => {
-    const { result } = await download('Zgoda.pdf', { fault: { kind: 'status', status: 403 } });
+    const { result } = await downloadFile('Zgoda.pdf', { fault: { kind: 'status', status: 403 } });
     expect(result.kind).toBe('webPage');
   });
 
   it('that no longer exists is an error', async () => {
     await expect(
-      download('Zgoda.pdf', { fault: { kind: 'status', status: 404 } }),
+      downloadFile('Zgoda.pdf', { fault: { kind: 'status', status: 404 } }),
     ).rejects.toMatchObject({
       kind: 'serverError',
     });
   });
 
   it('is refused past maxBytes', async () => {
-    await expect(download('Zgoda.pdf', { maxBytes: 5 })).rejects.toMatchObject({
+    await expect(downloadFile('Zgoda.pdf', { maxBytes: 5 })).rejects.toMatchObject({
       kind: 'responseTooLarge',
     });
   });

@@ -5,18 +5,20 @@ import { roundAverage } from '../averages';
 import { joinRetakes } from './gradeRows';
 import { summarizeGrades } from './gradeSummary';
 
-const summarize = (overrides, period = 'year') =>
+const summarizeOverrides = (overrides, period = 'year') =>
   summarizeGrades(overrides.map(createGrade), 2026, period);
 
 describe('summarizeGrades', () => {
   it('lists marks without a value', () => {
-    const { subjects } = summarize(['4', '+', '-', 'np', 'bz'].map((value) => ({ value })));
+    const { subjects } = summarizeOverrides(
+      ['4', '+', '-', 'np', 'bz'].map((value) => ({ value })),
+    );
     expect(subjects[0].rows).toHaveLength(5);
   });
 
   it('reports points apart from the average', () => {
     const points = { value: '18', scale: 'points', points: { earned: 18, maximum: 20 } };
-    expect(summarize([{ value: '5' }, { value: '3' }, points]).subjects[0]).toMatchObject({
+    expect(summarizeOverrides([{ value: '5' }, { value: '3' }, points]).subjects[0]).toMatchObject({
       average: 4,
       points: { earned: 18, maximum: 20, percentage: 90 },
     });
@@ -24,11 +26,11 @@ describe('summarizeGrades', () => {
 
   it('averages the numeric term grades in a term', () => {
     const grades = ['5', '4', 'nł'].map((value) => ({ value, subject: value, kind: 'semester' }));
-    expect(summarize(grades, 1).overallAverage).toBe(4.5);
+    expect(summarizeOverrides(grades, 1).overallAverage).toBe(4.5);
   });
 
   it('prefers verbal final grades to subject averages', () => {
-    const summary = summarize([
+    const summary = summarizeOverrides([
       { subject: 'Fizyka', numeric: 4.6 },
       { subject: 'Fizyka', value: 'bardzo dobry', kind: 'final' },
       { subject: 'Chemia', numeric: 3.9 },
@@ -38,7 +40,7 @@ describe('summarizeGrades', () => {
   });
 
   it('uses the unrounded average of a subject without a final grade', () => {
-    const summary = summarize([
+    const summary = summarizeOverrides([
       { subject: 'Fizyka', value: '5', weight: 2 },
       { subject: 'Fizyka', value: '3' },
       { subject: 'Fizyka', value: '6', kind: 'proposed' },
@@ -54,15 +56,18 @@ describe('summarizeGrades', () => {
       { value: '4', term: 2 },
       { value: '6', term: 2, kind: 'final' },
     ];
-    expect(summarize(grades, 2).subjects[0]).toMatchObject({ average: 4, final: null });
+    expect(summarizeOverrides(grades, 2).subjects[0]).toMatchObject({ average: 4, final: null });
   });
 
   it('ignores another school year', () => {
-    expect(summarize([{ schoolYear: 2025 }])).toMatchObject({ isEmpty: true, subjects: [] });
+    expect(summarizeOverrides([{ schoolYear: 2025 }])).toMatchObject({
+      isEmpty: true,
+      subjects: [],
+    });
   });
 
   it('takes the latest proposed grade', () => {
-    const { subjects } = summarize([
+    const { subjects } = summarizeOverrides([
       { value: '5', kind: 'proposed', date: '2027-06-01' },
       { value: '4', kind: 'proposed', date: '2027-05-01' },
     ]);
@@ -70,7 +75,9 @@ describe('summarizeGrades', () => {
   });
 
   it('keeps behaviour out of the subjects and the average', () => {
-    expect(summarize([{ value: 'wzorowe', scale: 'behaviour', kind: 'final' }])).toMatchObject({
+    expect(
+      summarizeOverrides([{ value: 'wzorowe', scale: 'behaviour', kind: 'final' }]),
+    ).toMatchObject({
       subjects: [],
       overallAverage: null,
       behaviour: { final: { value: 'wzorowe' } },
@@ -78,19 +85,21 @@ describe('summarizeGrades', () => {
   });
 
   it('lists descriptive grades without an average', () => {
-    expect(summarize([{ value: 'Czyta płynnie.', scale: 'descriptive' }])).toMatchObject({
+    expect(summarizeOverrides([{ value: 'Czyta płynnie.', scale: 'descriptive' }])).toMatchObject({
       isEmpty: false,
       subjects: [{ average: null, rows: [], descriptiveGrades: [{ value: 'Czyta płynnie.' }] }],
     });
   });
 
   it('sorts subjects in Polish alphabetical order', () => {
-    const { subjects } = summarize(['Muzyka', 'Łacina', 'logika'].map((subject) => ({ subject })));
+    const { subjects } = summarizeOverrides(
+      ['Muzyka', 'Łacina', 'logika'].map((subject) => ({ subject })),
+    );
     expect(subjects.map(({ subject }) => subject)).toEqual(['logika', 'Łacina', 'Muzyka']);
   });
 
   it('joins a retake with its earlier attempt and counts both', () => {
-    const [subject] = summarize([
+    const [subject] = summarizeOverrides([
       { id: 'first', value: '2' },
       { value: '5-', retakeOfId: 'first' },
     ]).subjects;
@@ -101,7 +110,7 @@ describe('summarizeGrades', () => {
   });
 
   it('counts only the retake when the journal omits the earlier attempt', () => {
-    expect(summarize([{ value: '5-', retakeOfId: 'missing' }]).overallAverage).toBe(4.75);
+    expect(summarizeOverrides([{ value: '5-', retakeOfId: 'missing' }]).overallAverage).toBe(4.75);
   });
 });
 

@@ -15,7 +15,7 @@ function createFinals(total) {
 }
 
 const createBehaviour = (value, kind = 'final') => createGrade({ value, kind, scale: 'behaviour' });
-const evaluate = (grades, classLevel = 4, schoolName = 'SP nr 12') =>
+const evaluateGrades = (grades, classLevel = 4, schoolName = 'SP nr 12') =>
   evaluateHonours(createForecast(summarizeGrades(grades, 2026, 'year')), {
     classLevel,
     schoolName,
@@ -23,7 +23,7 @@ const evaluate = (grades, classLevel = 4, schoolName = 'SP nr 12') =>
 
 describe('evaluateHonours', () => {
   it('qualifies twelve subjects that sum to 57', () => {
-    expect(evaluate([...createFinals(57), createBehaviour('Bardzo dobre')])).toMatchObject({
+    expect(evaluateGrades([...createFinals(57), createBehaviour('Bardzo dobre')])).toMatchObject({
       average: 4.75,
       isQualified: true,
       isEstimate: false,
@@ -32,7 +32,9 @@ describe('evaluateHonours', () => {
 
   it.each(['Religia', 'etyka'])('excludes %s from the mean', (subject) => {
     const excluded = createGrade({ subject, kind: 'final', value: '6' });
-    expect(evaluate([...createFinals(56), excluded, createBehaviour('wzorowe')])).toMatchObject({
+    expect(
+      evaluateGrades([...createFinals(56), excluded, createBehaviour('wzorowe')]),
+    ).toMatchObject({
       average: 56 / 12,
       missingGradeCount: 1,
       isQualified: false,
@@ -40,31 +42,31 @@ describe('evaluateHonours', () => {
   });
 
   it('requires very good behaviour', () => {
-    expect(evaluate([...createFinals(60), createBehaviour('dobre')])).toMatchObject({
+    expect(evaluateGrades([...createFinals(60), createBehaviour('dobre')])).toMatchObject({
       behaviour: 'insufficient',
       isQualified: false,
     });
   });
 
   it('estimates from the term behaviour grade', () => {
-    expect(evaluate([...createFinals(60), createBehaviour('wz', 'semester')])).toMatchObject({
+    expect(evaluateGrades([...createFinals(60), createBehaviour('wz', 'semester')])).toMatchObject({
       isQualified: true,
       isEstimate: true,
     });
   });
 
   it('reports missing behaviour as unknown', () => {
-    expect(evaluate(createFinals(60)).behaviour).toBe('unknown');
+    expect(evaluateGrades(createFinals(60)).behaviour).toBe('unknown');
   });
 
   it('does not apply before year 4', () => {
-    expect(evaluate(createFinals(60), 3)).toBeNull();
+    expect(evaluateGrades(createFinals(60), 3)).toBeNull();
   });
 
   it.each(['IV Liceum Ogólnokształcące', 'XIV LO', 'Technikum nr 2', 'Branżowa Szkoła I Stopnia'])(
     'applies in the first class of %s',
     (schoolName) => {
-      expect(evaluate(createFinals(60), 1, schoolName)).toMatchObject({ average: 5 });
+      expect(evaluateGrades(createFinals(60), 1, schoolName)).toMatchObject({ average: 5 });
     },
   );
 });

@@ -13,29 +13,31 @@ import { createRelayKeyPair, decryptText, encryptText } from './relayEncryption'
 
 const getRandomBytes = (byteCount) => new Uint8Array(randomBytes(byteCount));
 const keyPair = createRelayKeyPair(getRandomBytes);
-const encrypt = (text) => encryptText(text, keyPair.publicKey, getRandomBytes);
+const encryptForBrowser = (text) => encryptText(text, keyPair.publicKey, getRandomBytes);
 
 afterEach(() => jest.restoreAllMocks());
 
 it('decrypts any text that it encrypted', () => {
   fc.assert(
     fc.property(fc.string({ unit: 'grapheme' }), (text) => {
-      expect(decryptText(encrypt(text), keyPair)).toBe(text);
+      expect(decryptText(encryptForBrowser(text), keyPair)).toBe(text);
     }),
     { numRuns: 25 },
   );
 });
 
 it('encrypts equal texts differently', () => {
-  expect(encrypt('Ocena: 5')).not.toBe(encrypt('Ocena: 5'));
+  expect(encryptForBrowser('Ocena: 5')).not.toBe(encryptForBrowser('Ocena: 5'));
 });
 
 it("refuses another browser's key", () => {
-  expect(() => decryptText(encrypt('Ocena: 5'), createRelayKeyPair(getRandomBytes))).toThrow();
+  expect(() =>
+    decryptText(encryptForBrowser('Ocena: 5'), createRelayKeyPair(getRandomBytes)),
+  ).toThrow();
 });
 
 it('refuses an altered ciphertext', () => {
-  const bytes = toUint8Array(encrypt('Ocena: 5'));
+  const bytes = toUint8Array(encryptForBrowser('Ocena: 5'));
   bytes[32] ^= 1;
 
   expect(() => decryptText(fromUint8Array(bytes), keyPair)).toThrow();
@@ -44,11 +46,11 @@ it('refuses an altered ciphertext', () => {
 it('encrypts without Web Crypto, which Hermes lacks', () => {
   jest.replaceProperty(globalThis, 'crypto', undefined);
 
-  expect(decryptText(encrypt('Ocena: 5'), keyPair)).toBe('Ocena: 5');
+  expect(decryptText(encryptForBrowser('Ocena: 5'), keyPair)).toBe('Ocena: 5');
 });
 
 it('agrees with OpenSSL on X25519, HKDF and ChaCha20-Poly1305', () => {
-  const bytes = Buffer.from(encrypt('Ocena: 5'), 'base64');
+  const bytes = Buffer.from(encryptForBrowser('Ocena: 5'), 'base64');
   const ephemeralKey = bytes.subarray(0, 32);
   const recipientKey = Buffer.from(keyPair.publicKey, 'base64');
   const toJwk = (publicKey) => ({ kty: 'OKP', crv: 'X25519', x: publicKey.toString('base64url') });

@@ -1,7 +1,7 @@
 import { createRequestRunner, LOST_WRITE_TIMEOUT_MS, REQUEST_TIMEOUT_MS } from './requestRunner';
 
 const signIn = async () => 'uid';
-const neverSettle = () => new Promise(() => {});
+const createPendingPromise = () => new Promise(() => {});
 const getOutcome = (promise) =>
   promise.then(
     () => 'sent',
@@ -13,7 +13,7 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 it('reports a request without a response as unreachable', async () => {
-  const outcome = getOutcome(createRequestRunner(signIn).runRequest(neverSettle));
+  const outcome = getOutcome(createRequestRunner(signIn).runRequest(createPendingPromise));
 
   await jest.advanceTimersByTimeAsync(REQUEST_TIMEOUT_MS);
 
@@ -49,7 +49,7 @@ it('holds a write until an earlier one that timed out has finished', async () =>
 it('never sends a write that timed out behind another', async () => {
   const { runWrite } = createRequestRunner(signIn);
   const secondWrite = jest.fn();
-  getOutcome(runWrite(neverSettle));
+  getOutcome(runWrite(createPendingPromise));
   const outcome = getOutcome(runWrite(secondWrite));
 
   await jest.runAllTimersAsync();
@@ -60,7 +60,7 @@ it('never sends a write that timed out behind another', async () => {
 
 it('sends writes again once an unanswered one counts as lost', async () => {
   const { runWrite } = createRequestRunner(signIn);
-  getOutcome(runWrite(neverSettle));
+  getOutcome(runWrite(createPendingPromise));
   await jest.advanceTimersByTimeAsync(LOST_WRITE_TIMEOUT_MS);
 
   expect(await getOutcome(runWrite(async () => {}))).toBe('sent');

@@ -12,7 +12,7 @@ async function createOfflineAuthor() {
   const classmates = await createClassmates();
   const { connectivity } = classmates.author.phone.device;
   connectivity.setIsOnline(false);
-  async function reconnect() {
+  async function restoreConnection() {
     connectivity.setIsOnline(true);
     await classmates.author.sharing.sendQueue();
   }
@@ -59,7 +59,7 @@ it('publishes nothing for an event created, edited and deleted offline', async (
   await author.saveQuiz({ id, topic: 'Edited' });
   await author.events.deleteEvent(id);
 
-  await reconnect();
+  await restoreConnection();
 
   expect(publishEvent).not.toHaveBeenCalled();
   expect(selectShareQueue(author.phone.store.getState())).toEqual([]);
@@ -156,13 +156,13 @@ it('sends queued deletions after their profile was removed', async () => {
   const { author, server, reconnect } = await createOfflineAuthor();
   const classKey = author.getClassKey();
   await author.saveQuiz();
-  await reconnect();
+  await restoreConnection();
   author.phone.device.connectivity.setIsOnline(false);
 
   await author.sharing.unshareProfileEvents(author.profileId);
   author.phone.store.dispatch(profileRemoved(author.profileId));
   expect(server.getEvents(classKey)).toHaveLength(1);
-  await reconnect();
+  await restoreConnection();
 
   expect(server.getEvents(classKey)).toEqual([]);
 });

@@ -28,7 +28,7 @@ const showLoginForm: RouteHandler = ({ query }, state) => {
 };
 
 /** Returns the account, or the message with which the server refuses it. */
-function authenticate(form: URLSearchParams, state: ServerState): Account | string {
+function authenticateAccount(form: URLSearchParams, state: ServerState): Account | string {
   if (state.switches.isCaptchaRequired) return 'Proszę zaznaczyć pole "Nie jestem robotem".';
   const account = ACCOUNTS.find(({ login }) => login === form.get('login'));
   const isPasswordValid = account && state.passwords.get(account.login) === form.get('pass');
@@ -41,7 +41,7 @@ function authenticate(form: URLSearchParams, state: ServerState): Account | stri
 
 const submitPassword: RouteHandler = (request, state) => {
   state.counters.passwordSubmissions += 1;
-  const result = authenticate(parseForm(request), state);
+  const result = authenticateAccount(parseForm(request), state);
   if (typeof result === 'string') {
     state.counters.rejectedLogins += 1;
     return createJson({ status: 'error', errors: [{ code: 0, message: result }] }, 403);
