@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import type { Attendance } from '../../domain/model';
 import { joinParts } from '../../domain/text';
+import { useIsUnseen } from '../app/useIsUnseen';
 import { IconTile } from '../badges/IconTile';
 import { Tag } from '../badges/Tag';
 import { ListRow } from '../lists/ListRow';
-import { useIsUnseen } from '../school/useIsUnseen';
 import { ATTENDANCE_TYPE_APPEARANCES } from './attendanceAppearance';
 import { getTypeLabel } from './attendanceLabels';
 

@@ -4,10 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import type { AgendaEvent } from '../../domain/model';
-import { selectUnseenRecordIds } from '../../store/changes/changeSelectors';
-import { useAppSelector } from '../../store/hooks';
 import { EVENT_TYPE_TINTS } from '../../theme/tints';
-import { useProfileId } from '../app/ProfileScope';
+import { useIsUnseen } from '../app/useIsUnseen';
 import { Tag } from '../badges/Tag';
 import { Checkbox } from '../controls/Checkbox';
 import { ListRow } from '../lists/ListRow';
@@ -26,12 +24,9 @@ interface EventRowProps {
 export const EventRow = memo(function EventRow({ event, showDate = false }: EventRowProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const profileId = useProfileId();
   const { setEventsDone } = useEventFlagActions();
   const areTagsInline = useWindowDimensions().width >= MIN_INLINE_TAGS_WIDTH;
-  const isNew = useAppSelector((state) =>
-    selectUnseenRecordIds(state, profileId, 'event').has(event.id),
-  );
+  const isNew = useIsUnseen('event', event.id);
 
   const tags = (
     <>

@@ -1,10 +1,10 @@
 import { shallowEqual } from 'react-redux';
 
 import type { Lesson } from '../../domain/model';
-import { selectUnseenRecordIds } from '../../store/changes/changeSelectors';
 import { useAppSelector } from '../../store/hooks';
 import { selectLessonEventTypes } from '../../store/timetable/lessonEventSelectors';
 import { useProfileId } from '../app/ProfileScope';
+import { useIsUnseen } from '../app/useIsUnseen';
 import type { LessonMarks } from './useLessonFormatters';
 
 /** Re-renders the caller only when the marks of this `lesson` change. */
@@ -14,8 +14,6 @@ export function useLessonMarks(lesson: Lesson): LessonMarks {
     (state) => selectLessonEventTypes(state, profileId, lesson),
     shallowEqual,
   );
-  const isNew = useAppSelector((state) =>
-    selectUnseenRecordIds(state, profileId, 'lesson').has(lesson.id),
-  );
+  const isNew = useIsUnseen('lesson', lesson.id);
   return { eventTypes, isNew };
 }

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { Card, IconTile, Tag, Text } from '../../components';
 import { useToday } from '../../components/app/useClock';
-import { useIsUnseen } from '../../components/school/useIsUnseen';
+import { useIsUnseen } from '../../components/app/useIsUnseen';
 import type { Note } from '../../domain/model';
 import { joinParts } from '../../domain/text';
 import { useFormatters } from '../../translations/useFormatters';

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, ScrollScreen } from '../../components';
 import { BackHeader } from '../../components/app/BackHeader';
 import { useProfileId } from '../../components/app/ProfileScope';
+import { useIsUnseen } from '../../components/app/useIsUnseen';
 import { useMarkSeenOnLeave } from '../../components/app/useMarkSeenOnLeave';
 import { formatSlot } from '../../components/lessons/lessonText';
 import type { RootScreenProps } from '../../routes/routeParams';
-import { selectUnseenRecordIds } from '../../store/changes/changeSelectors';
 import { useAppSelector } from '../../store/hooks';
 import { selectLesson } from '../../store/timetable/timetableSelectors';
 import { useFormatters } from '../../translations/useFormatters';
@@ -21,9 +21,7 @@ export function LessonDetailScreen({ navigation, route }: RootScreenProps<'Lesso
   const { formatLongDate } = useFormatters();
   const profileId = useProfileId();
   const lesson = useAppSelector((state) => selectLesson(state, profileId, lessonId));
-  const isUnseen = useAppSelector((state) =>
-    selectUnseenRecordIds(state, profileId, 'lesson').has(lessonId),
-  );
+  const isUnseen = useIsUnseen('lesson', lessonId);
   // Timetable clears the marks of its week as this screen covers it.
   const [wasUnseenOnOpen] = useState(isUnseen);
   useMarkSeenOnLeave('lesson', [lessonId]);

@@ -1,7 +1,7 @@
 import type { ChangeKind } from '../../domain/model';
 import { selectUnseenRecordIds } from '../../store/changes/changeSelectors';
 import { useAppSelector } from '../../store/hooks';
-import { useProfileId } from '../app/ProfileScope';
+import { useProfileId } from './ProfileScope';
 
 /** True while the record carries a "New" mark. */
 export function useIsUnseen(kind: ChangeKind, recordId: string): boolean {
