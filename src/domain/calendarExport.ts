@@ -1,5 +1,5 @@
 import { millisecondsInMinute } from 'date-fns/constants';
-import { compact, memoize } from 'es-toolkit';
+import { memoize } from 'es-toolkit';
 import { ICalCalendar, type ICalEventData, ICalEventStatus } from 'ical-generator';
 
 import { hashParts } from './hash';
@@ -13,7 +13,7 @@ import type {
   Timestamp,
 } from './model';
 import { addDaysToDate, toTimestamp } from './schoolTime';
-import { joinLines } from './text';
+import { joinLines, joinParts } from './text';
 import { getSchoolDay, isLessonHeld, type Timetable } from './timetable/schoolDay';
 
 const DEFAULT_EVENT_DURATION_MS = 45 * millisecondsInMinute;
@@ -101,7 +101,7 @@ export function createCalendarFile({
     addEntry('lesson', lesson.id, describeLesson(lesson, labels, toInstant));
   }
   for (const event of events) {
-    const title = compact([event.subject, event.topic]).join(' – ');
+    const title = joinParts([event.subject, event.topic], ' – ');
     addEntry('event', event.id, {
       ...getEventTimes(event, timetable, toInstant),
       summary: `${labels.eventTypes[event.type]}: ${title}`,

@@ -1,7 +1,7 @@
 import { roundAverage } from '../domain/averages';
 import type { Language } from '../domain/model';
 
-const MISSING_VALUE = '—';
+export const MISSING_VALUE = '—';
 const BYTES_PER_KILOBYTE = 1024;
 
 export function createNumberFormatters(language: Language) {

@@ -30,7 +30,7 @@ export const AttendanceEntryRow = memo(function AttendanceEntryRow({
 
   return (
     <ListRow
-      aria-label={compact([title, ...details, isNew && t('common.new')]).join(', ')}
+      aria-label={joinParts([title, ...details, isNew && t('common.new')], ', ')}
       title={title}
       detail={joinParts(details)}
       leading={<IconTile {...ATTENDANCE_TYPE_APPEARANCES[entry.type]} />}

@@ -2,6 +2,7 @@ import { clsx } from 'clsx';
 import { Keyboard, Pressable, View } from 'react-native';
 
 import type { IconName } from '../../theme/icons';
+import { MISSING_VALUE } from '../../translations/numberFormatters';
 import { Icon } from '../text/Icon';
 import { Text } from '../text/Text';
 import { getFieldBorderClass } from './fieldClasses';
@@ -20,7 +21,7 @@ interface PickerFieldProps extends FieldMessageProps {
 export function PickerField({
   label,
   value,
-  placeholder = '—',
+  placeholder = MISSING_VALUE,
   icon,
   isExpanded,
   error,

@@ -66,7 +66,7 @@ export const GradeRow = memo(function GradeRow({
 
   return (
     <ListRow
-      aria-label={compact(labels).join(', ')}
+      aria-label={joinParts(labels, ', ')}
       title={title}
       leading={<GradeBadge grade={grade} />}
       titleTrailing={isNew && <Tag label={t('common.new')} tint="red" />}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Lesson } from '../../domain/model';
+import { joinParts } from '../../domain/text';
 import { isLessonHeld } from '../../domain/timetable/schoolDay';
 import { getCompactSubjectName } from '../../theme/subjects';
 import { EVENT_TYPE_TINTS, LESSON_STATE_TINTS, type TintName } from '../../theme/tints';
@@ -66,7 +67,7 @@ export const LessonRow = memo(function LessonRow({ lesson, isInProgress = false 
   return (
     <ListRow
       title={getCompactSubjectName(lesson.subject)}
-      detail={details.filter(Boolean).join('\n')}
+      detail={joinParts(details, '\n')}
       aria-label={formatAccessibleLabel(lesson, marks)}
       isStruckThrough={!isLessonHeld(lesson)}
       leading={

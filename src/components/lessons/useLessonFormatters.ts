@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { EventType, Lesson, LessonPosition, TimeString } from '../../domain/model';
+import { joinParts } from '../../domain/text';
 import { formatLessonPosition } from '../../translations/lessonPosition';
 import { useFormatters } from '../../translations/useFormatters';
 import { formatRoom, formatSlot } from './lessonText';
@@ -33,7 +34,7 @@ export function useLessonFormatters() {
   /** Everything that a row or a cell shows through position, colour and icons. */
   function formatAccessibleLabel(lesson: Lesson, { eventTypes, isNew }: LessonMarks): string {
     const stateText = lesson.state !== 'normal' && t(`common.lessonStates.${lesson.state}`);
-    return [
+    const labels = [
       lesson.subject,
       formatWeekday(lesson.date, 'long'),
       formatSlot(lesson.slot, t),
@@ -44,9 +45,8 @@ export function useLessonFormatters() {
       lesson.teacher,
       ...eventTypes.map((type) => t(`common.eventTypes.${type}`)),
       isNew && t('common.new'),
-    ]
-      .filter(Boolean)
-      .join(', ');
+    ];
+    return joinParts(labels, ', ');
   }
 
   return { formatTimeRange, formatPosition, formatMove, formatAccessibleLabel };

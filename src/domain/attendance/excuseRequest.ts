@@ -5,6 +5,7 @@ import { compact, isNotNil, uniq } from 'es-toolkit';
 import { sortByDate } from '../collections';
 import type { Student } from '../model';
 import { toCalendarDate } from '../schoolTime';
+import { joinParts } from '../text';
 import type { AttendanceDay } from './attendanceSummary';
 
 type ExcusedStudent = Pick<
@@ -22,7 +23,7 @@ function describeDay({ date, entries }: AttendanceDay): string {
 /** The draft is Polish in every app language, because a Polish teacher reads it. */
 export function createExcuseRequest(student: ExcusedStudent, days: readonly AttendanceDay[]) {
   const { studentName, className, accountHolderName, formTutorName } = student;
-  const childDescription = compact([studentName, className && `klasa ${className}`]).join(', ');
+  const childDescription = joinParts([studentName, className && `klasa ${className}`], ', ');
   const paragraphs = [
     ['Dzień dobry,'],
     [

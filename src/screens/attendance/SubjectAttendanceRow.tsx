@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
@@ -8,6 +7,7 @@ import { getAttendanceLevel } from '../../components/attendance/attendanceAppear
 import { describeMargin } from '../../components/attendance/attendanceLabels';
 import type { SubjectAttendance } from '../../domain/attendance/attendanceSummary';
 import type { Period } from '../../domain/period';
+import { joinParts } from '../../domain/text';
 import { useFormatters } from '../../translations/useFormatters';
 
 const LEVEL_COLORS = { normal: 'success', low: 'warning', critical: 'accent' } as const;
@@ -29,7 +29,7 @@ export function SubjectAttendanceRow({ summary, period }: SubjectAttendanceRowPr
   return (
     <Pressable
       role="button"
-      aria-label={compact([title, formatPercent(percentage), marginText]).join(', ')}
+      aria-label={joinParts([title, formatPercent(percentage), marginText], ', ')}
       disabled={subject === null}
       onPress={() =>
         subject !== null && navigation.navigate('SubjectAttendance', { subject, period })

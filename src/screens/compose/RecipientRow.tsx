@@ -1,10 +1,10 @@
-import { compact } from 'es-toolkit';
 import { Pressable, View } from 'react-native';
 
 import { Avatar } from '../../components';
 import { CheckboxIndicator } from '../../components/controls/CheckboxIndicator';
 import { HighlightedText } from '../../components/messages/HighlightedText';
 import type { Recipient } from '../../domain/model';
+import { joinParts } from '../../domain/text';
 
 interface RecipientRowProps {
   recipient: Recipient;
@@ -18,7 +18,7 @@ export function RecipientRow({ recipient, terms, isSelected, onToggle }: Recipie
   return (
     <Pressable
       role="checkbox"
-      aria-label={compact([name, description]).join(', ')}
+      aria-label={joinParts([name, description], ', ')}
       aria-checked={isSelected}
       onPress={() => onToggle(recipient)}
       className="min-h-14 flex-row items-center gap-3 px-4 py-2.5 active:opacity-60"

@@ -2,9 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { LuckyNumberStatus } from '../../domain/luckyNumber';
+import { MISSING_VALUE } from '../../translations/numberFormatters';
 import { useFormatters } from '../../translations/useFormatters';
 import { LuckyNumberSheet } from './LuckyNumberSheet';
-import { MISSING_VALUE, SummaryTile } from './SummaryTile';
+import { SummaryTile } from './SummaryTile';
 import { useLuckyNumber } from './useLuckyNumber';
 
 export function LuckyNumberTile() {

@@ -5,8 +5,7 @@ import { Card, Icon, IconTile, Text } from '../../components';
 import { useIsNarrowScreen } from '../../components/lessons/useIsNarrowScreen';
 import type { IconName } from '../../theme/icons';
 import type { TintName } from '../../theme/tints';
-
-export const MISSING_VALUE = '—';
+import { MISSING_VALUE } from '../../translations/numberFormatters';
 
 interface SummaryTileProps {
   icon: IconName;

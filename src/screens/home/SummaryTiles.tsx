@@ -9,9 +9,10 @@ import type { ResourceStatus } from '../../domain/sync/resourceStatus';
 import { selectAttendancePercentage } from '../../store/attendance/attendanceSelectors';
 import { useAppSelector } from '../../store/hooks';
 import { selectUnreadCount } from '../../store/messages/messageSelectors';
+import { MISSING_VALUE } from '../../translations/numberFormatters';
 import { useFormatters } from '../../translations/useFormatters';
 import { LuckyNumberTile } from './LuckyNumberTile';
-import { MISSING_VALUE, SummaryTile } from './SummaryTile';
+import { SummaryTile } from './SummaryTile';
 
 function getMissingValueKey(status: ResourceStatus) {
   return status.state === 'unavailable' ? 'common.states.unavailable' : 'home.tiles.noData';
