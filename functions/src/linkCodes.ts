@@ -97,7 +97,8 @@ export async function redeemLinkCode(phoneUid: string, typedCode: string): Promi
     return { id: browserUid, browserName, linkedAt: linkedAt.toMillis(), isOwnComputer: false };
   });
 
-  if (!link)
+  if (!link) {
     throw createRefusalError('invalidCode', 'The code is unknown, expired or already used');
+  }
   return link;
 }

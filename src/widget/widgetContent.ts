@@ -52,13 +52,13 @@ export function getWidgetContent(
 
   const { date, lessons } = day;
   const today = toSchoolDate(now);
-  const isNear = countDaysBetween(today, date) <= 1;
+  const isTodayOrTomorrow = countDaysBetween(today, date) <= 1;
   const dateTime = toSchoolDateTime(now);
   const currentIndex = lessons.findIndex(({ endTime }) => `${date} ${endTime}` > dateTime);
   return {
     state: 'day',
     link,
-    title: isNear ? formatDayHeading(date, today) : formatWeekday(date, 'long'),
+    title: isTodayOrTomorrow ? formatDayHeading(date, today) : formatWeekday(date, 'long'),
     subtitle: joinParts([formatShortDate(date), formatFirstNames([profile])]),
     lessons,
     finishedCount: currentIndex === -1 ? lessons.length : currentIndex,

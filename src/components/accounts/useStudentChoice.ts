@@ -4,15 +4,15 @@ import type { Student } from '../../domain/model';
 
 export type StudentChoice = ReturnType<typeof useStudentChoice>;
 
-/** Every enrolled student starts ticked. */
+/** Every enrolled student starts checked. */
 export function useStudentChoice(students: Student[]) {
-  const [untickedKeys, setUntickedKeys] = useState<string[]>([]);
+  const [uncheckedKeys, setUncheckedKeys] = useState<string[]>([]);
   return {
     chosenStudents: students.filter(
-      ({ isEnrolled, studentKey }) => isEnrolled && !untickedKeys.includes(studentKey),
+      ({ isEnrolled, studentKey }) => isEnrolled && !uncheckedKeys.includes(studentKey),
     ),
     setIsChosen: ({ studentKey }: Student, isChosen: boolean) =>
-      setUntickedKeys((keys) =>
+      setUncheckedKeys((keys) =>
         isChosen ? keys.filter((key) => key !== studentKey) : [...keys, studentKey],
       ),
   };

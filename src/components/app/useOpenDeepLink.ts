@@ -14,7 +14,7 @@ function createTabAction<Name extends keyof TabParams>(screen: Name, params?: Ta
   return CommonActions.navigate('Tabs', { screen, params }, { pop: true });
 }
 
-function pushScreen<Name extends keyof RootParams>(screen: Name, params?: RootParams[Name]) {
+function createPushAction<Name extends keyof RootParams>(screen: Name, params?: RootParams[Name]) {
   return StackActions.push(screen, params);
 }
 
@@ -31,23 +31,23 @@ function createNavigationAction({ target, recordId = '', date }: DeepLink, profi
     case 'messages':
       return createTabAction('Messages');
     case 'grade':
-      return pushScreen('GradeDetail', { gradeId: recordId });
+      return createPushAction('GradeDetail', { gradeId: recordId });
     case 'event':
-      return pushScreen('EventDetail', { eventId: recordId });
+      return createPushAction('EventDetail', { eventId: recordId });
     case 'message':
-      return pushScreen('Message', { messageId: recordId });
+      return createPushAction('Message', { messageId: recordId });
     case 'attendance':
-      return pushScreen('Attendance');
+      return createPushAction('Attendance');
     case 'comments':
-      return pushScreen('Comments');
+      return createPushAction('Comments');
     case 'whats-new':
-      return pushScreen('WhatsNew');
+      return createPushAction('WhatsNew');
     case 'profile':
-      return pushScreen('ProfileDetail', { profileId });
+      return createPushAction('ProfileDetail', { profileId });
     case 'settings':
-      return pushScreen('Settings');
+      return createPushAction('Settings');
     case 'more':
-      return pushScreen('More');
+      return createPushAction('More');
   }
 }
 

@@ -45,8 +45,9 @@ function isLessonChangeRelevant(
   { today, storedRecords }: DetectionContext<Lesson>,
 ): boolean {
   if (record.date < today) return false;
-  if (record.state === 'normal')
+  if (record.state === 'normal') {
     return previousRecord !== null && previousRecord.state !== 'normal';
+  }
 
   // A move is two records. The one at the old position reports it, when that day is still ahead.
   const originDate = previousRecord?.movedFrom ? undefined : record.movedFrom?.date;

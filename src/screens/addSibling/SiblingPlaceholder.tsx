@@ -6,7 +6,7 @@ import { isLoginRefusal } from '../../domain/sync/failures';
 import { toJournalFailure } from '../../journals/journalError';
 import { useAppSelector } from '../../store/hooks';
 
-/** Why there is no sibling to tick. */
+/** Why there is no sibling to select. */
 export function SiblingPlaceholder({ query }: { query: UseQueryResult }) {
   const { t } = useTranslation();
   const isOnline = useAppSelector((state) => state.status.isOnline);

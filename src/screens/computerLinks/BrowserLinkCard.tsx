@@ -16,9 +16,13 @@ export function BrowserLinkCard({ link }: { link: BrowserLink }) {
   const { computerLinks } = useServices();
   const { showToast } = useAppToast();
   const unlinking = useLinkRequest(() => computerLinks.unlinkBrowser(link.id));
-  const marking = useLinkRequest((isOwn: boolean) => computerLinks.setOwnComputer(link.id, isOwn));
+  const ownComputerUpdate = useLinkRequest((isOwn: boolean) =>
+    computerLinks.setOwnComputer(link.id, isOwn),
+  );
   const name = link.browserName ?? t('computer.unknownBrowser');
-  const isOwnComputer = marking.isPending ? marking.variables : link.isOwnComputer;
+  const isOwnComputer = ownComputerUpdate.isPending
+    ? ownComputerUpdate.variables
+    : link.isOwnComputer;
 
   const showError = (error: unknown) => showToast(t(`computer.errors.${getLinkErrorKind(error)}`));
 
@@ -48,8 +52,8 @@ export function BrowserLinkCard({ link }: { link: BrowserLink }) {
         title={t('computer.ownComputer')}
         detail={t(isOwnComputer ? 'computer.ownComputerOn' : 'computer.ownComputerOff')}
         value={isOwnComputer}
-        isDisabled={marking.isPending}
-        onChange={(isOwn) => marking.mutate(isOwn, { onError: showError })}
+        isDisabled={ownComputerUpdate.isPending}
+        onChange={(isOwn) => ownComputerUpdate.mutate(isOwn, { onError: showError })}
       />
     </RowGroup>
   );

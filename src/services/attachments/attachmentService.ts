@@ -65,8 +65,9 @@ export function createAttachmentService({ device, store, sessions, queryClient }
   async function runDownload(profileId: string, attachment: Attachment): Promise<DownloadOutcome> {
     const path = getAttachmentPath(profileId, attachment);
     if (await files.checkFileExists(path)) return { kind: 'file', path };
-    if ((attachment.size ?? 0) > MAX_ATTACHMENT_BYTES)
+    if ((attachment.size ?? 0) > MAX_ATTACHMENT_BYTES) {
       return { kind: 'failed', failure: 'tooLarge' };
+    }
     if (!(await device.connectivity.checkIsOnline())) return { kind: 'failed', failure: 'offline' };
 
     const result = await requestFile(profileId, attachment).catch((error: unknown) => ({

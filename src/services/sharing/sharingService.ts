@@ -64,15 +64,15 @@ function createCloudSharing(
     await storeSnapshot(await fetchSnapshot(classKey, listener.getLiveSnapshot));
   }
 
-  /** The caller delivers the notifications, unless the work outlasts its wait. */
+  /** The caller delivers the notifications, unless the sync exceeds `SYNC_WAIT_TIMEOUT_MS`. */
   function syncShares(profileId: string): Promise<void> {
     return new Promise((resolve) => {
-      const work = sendAndFetch(profileId).catch(noop);
+      const pendingSync = sendAndFetch(profileId).catch(noop);
       const timer = setTimeout(() => {
         resolve();
-        void work.then(() => notifications.deliverPending());
+        void pendingSync.then(() => notifications.deliverPending());
       }, SYNC_WAIT_TIMEOUT_MS);
-      void work.then(() => {
+      void pendingSync.then(() => {
         clearTimeout(timer);
         resolve();
       });

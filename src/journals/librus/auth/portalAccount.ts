@@ -35,7 +35,7 @@ export function createPortalAccount(dependencies: AccountDependencies): LibrusAc
     if (accessToken) return accessToken;
 
     // A broken link stops the whole account only when no sibling's link works.
-    await dependencies.guard.watchLogin(fetchUsableAccounts());
+    await dependencies.guard.trackLogin(fetchUsableAccounts());
     throw createUnsupportedError('brokenLink');
   }
 

@@ -41,7 +41,7 @@ export function createPortalApi(dependencies: AccountDependencies) {
     // A renewal submits the password, so it waits for a refusal.
     maxAgeMs: Infinity,
     renew: () =>
-      guard.watchLogin(logInToPortal(client, storage.secrets.email, storage.secrets.password)),
+      guard.trackLogin(logInToPortal(client, storage.secrets.email, storage.secrets.password)),
   });
 
   /** Resolves to null when the portal reports a broken link. */

@@ -8,7 +8,7 @@ import { createStatusError, hasErrorKind } from '../api/responses';
 export interface RequestGuard {
   send<Body>(sendRequest: () => Promise<ClientResponse<Body>>): Promise<ClientResponse<Body>>;
   /** A refusal of `login` rejects every later request, so the password is not submitted again. */
-  watchLogin<T>(login: Promise<T>): Promise<T>;
+  trackLogin<T>(login: Promise<T>): Promise<T>;
 }
 
 const MAX_RETRY_DELAY_MS = millisecondsInHour;
@@ -34,7 +34,7 @@ export function createRequestGuard(): RequestGuard {
       return response;
     },
 
-    async watchLogin(login) {
+    async trackLogin(login) {
       try {
         return await login;
       } catch (error) {

@@ -27,7 +27,7 @@ export function createSynergiaAccount(dependencies: AccountDependencies): Librus
     async renew(isFirstRenewal) {
       if (!isFirstRenewal && (await refreshGatewayToken(client))) return;
       const { login, password } = storage.secrets;
-      await guard.watchLogin(logInToSynergia(client, login, password));
+      await guard.trackLogin(logInToSynergia(client, login, password));
     },
   });
 

@@ -13,7 +13,7 @@ import { getYearRange } from './dateRanges';
 const ID_PREFIX = 'announcement:';
 
 /** The endpoint requires this value of `view`, whose meaning is not known. */
-const VIEW = 6;
+const VIEW_PARAMETER = 6;
 
 const announcementSchema = withLegacyNames(
   { From: 'DateFrom', To: 'DateTo' },
@@ -50,7 +50,7 @@ export function createAnnouncementsTask(client: PupilClient): ResourceTask<'anno
     async load() {
       const rowList = await client.fetchPagedList({
         path: 'mobile/announcement/byPupil',
-        query: { unitId: client.reference.unitId, view: VIEW, lastSyncDate: undefined },
+        query: { unitId: client.reference.unitId, view: VIEW_PARAMETER, lastSyncDate: undefined },
       });
       const list = parseListById(announcementSchema, rowList, 'Announcements', ID_PREFIX);
       return createBatch(list, list.rows.map(toAnnouncement), ({ date }) => date <= endDate);

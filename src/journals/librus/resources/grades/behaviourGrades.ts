@@ -38,7 +38,7 @@ const TERM_GRADES = {
 };
 
 /** An entry holds either a monthly grade or signed points. */
-const ENTRIES = {
+const BEHAVIOUR_ENTRIES = {
   path: 'BehaviourGrades/Points',
   rootKey: 'Grades',
   idPrefix: 'behaviourEntry-',
@@ -105,7 +105,7 @@ export async function loadBehaviourGrades(context: TaskContext): Promise<RecordB
 
 export async function loadBehaviourEntries(context: TaskContext): Promise<RecordBatch<'grades'>> {
   const { dataApi, lookups } = context;
-  const list = await fetchRecordList(dataApi, ENTRIES, { priority: PRIORITY.background });
+  const list = await fetchRecordList(dataApi, BEHAVIOUR_ENTRIES, { priority: PRIORITY.background });
   const [mapSharedFields, types, categories, comments] = await Promise.all([
     createBehaviourMapper(context, list.rows),
     lookups.resolveEntries(
