@@ -16,7 +16,7 @@ async function createOfflineAuthor() {
     connectivity.setIsOnline(true);
     await classmates.author.sharing.sendQueue();
   }
-  return { ...classmates, reconnect };
+  return { ...classmates, restoreConnection };
 }
 
 it('publishes nothing for a private event', async () => {
@@ -53,7 +53,7 @@ it('sends the stored queue in order at the next start', async () => {
 });
 
 it('publishes nothing for an event created, edited and deleted offline', async () => {
-  const { author, reconnect } = await createOfflineAuthor();
+  const { author, restoreConnection } = await createOfflineAuthor();
   const publishEvent = jest.spyOn(author.cloud, 'publishEvent');
   const id = await author.saveQuiz();
   await author.saveQuiz({ id, topic: 'Edited' });
@@ -153,7 +153,7 @@ it('edits and deletes an event in its first class after a class change', async (
 });
 
 it('sends queued deletions after their profile was removed', async () => {
-  const { author, server, reconnect } = await createOfflineAuthor();
+  const { author, server, restoreConnection } = await createOfflineAuthor();
   const classKey = author.getClassKey();
   await author.saveQuiz();
   await restoreConnection();
