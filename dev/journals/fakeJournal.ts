@@ -1,5 +1,3 @@
-import type { HttpRequest, HttpResponse } from '../../src/platform/network/sendRequest';
-
 export interface FakeJournalOptions {
   /** The server's clock, in Unix milliseconds. Sessions expire by it. */
   getNow: () => number;
@@ -14,10 +12,4 @@ export interface TestLogin {
   loginMethodId: string;
   /** What the user types: into the app's form, or into the provider's page for a web login. */
   values: Record<string, string>;
-}
-
-export interface FakeJournal {
-  isHostSimulated(hostname: string): boolean;
-  /** The body of the response is a string, or bytes for a file. */
-  handleRequest(request: HttpRequest): HttpResponse | Promise<HttpResponse>;
 }

@@ -4,8 +4,6 @@ import { createListenerSet } from './listenerSet';
 export interface FakeLinks extends Links {
   openedUrls: string[];
   settingsOpenCount: number;
-  /** Set it before the app starts to simulate a cold start from a link. */
-  initialUrl: string | null;
   shouldFailOpening: boolean;
   /** Delivers a `kajet://` URL to the running app. */
   receiveUrl(url: string): void;
@@ -17,7 +15,6 @@ export function createFakeLinks(): FakeLinks {
   const links: FakeLinks = {
     openedUrls: [],
     settingsOpenCount: 0,
-    initialUrl: null,
     shouldFailOpening: false,
     receiveUrl: listeners.emitValue,
     async openUrl(url) {
@@ -27,7 +24,7 @@ export function createFakeLinks(): FakeLinks {
     async openSystemSettings() {
       links.settingsOpenCount += 1;
     },
-    getInitialUrl: async () => links.initialUrl,
+    getInitialUrl: async () => null,
     subscribe: listeners.subscribe,
   };
   return links;

@@ -8,7 +8,6 @@ import type {
   JournalEvent,
   Lesson,
   Message,
-  Note,
   Profile,
 } from '../../src/domain/model';
 import { RESOURCES } from '../../src/domain/model/resource';
@@ -128,18 +127,6 @@ export function createMessage(overrides: Partial<Message> = {}): Message {
     isRead: true,
     hasAttachments: false,
     remoteRef: id,
-    ...overrides,
-  };
-}
-
-export function createNote(overrides: Partial<Note> = {}): Note {
-  return {
-    id: createId('note'),
-    text: 'Pomoc w organizacji apelu.',
-    teacher: 'Anna Nowak',
-    date: DEFAULT_DATE,
-    category: 'positive',
-    categoryName: null,
     ...overrides,
   };
 }

@@ -11,11 +11,8 @@ import { findPortalAccount, handlePortalRequest, PORTAL_HOST } from './portal/po
 import { createApValue } from './portal/portalTokens';
 import { createServerState, renewSecurityToken } from './serverState';
 import { handleStorageRequest, STORAGE_HOST } from './storage';
-import type { VulcanLoginName } from './testLogins';
 
 const CITY_HOST_PREFIX = 'uonetplus-komunikacja.';
-
-export type FakeVulcan = ReturnType<typeof createFakeVulcan>;
 
 /** The eduVULCAN portal, the signed Hebe API and the storage host of attachments. */
 export function createFakeVulcan(options: FakeJournalOptions) {
@@ -54,10 +51,6 @@ export function createFakeVulcan(options: FakeJournalOptions) {
       return [...state.devices.values()]
         .filter((device) => !device.isRevoked)
         .map(({ name, tenant, thumbprint }) => ({ name, tenant, thumbprint }));
-    },
-
-    setPaidTier(loginName: VulcanLoginName, isPaid: boolean): void {
-      state.accounts[loginName].isPaid = isPaid;
     },
 
     /** The test token works once; this stands for generating a new one on the website. */

@@ -23,7 +23,6 @@ export interface VulcanSwitches {
   hasWeeklyTimetableIds: boolean;
   /** Whether a grade's `Value` already includes its plus or minus. */
   hasModifierInGradeValue: boolean;
-  hasPublishedAverages: boolean;
   hasApiInRestUrl: boolean;
   hasCapsAsString: boolean;
   hasReadFormat: 'number' | 'boolean';
@@ -31,13 +30,8 @@ export interface VulcanSwitches {
   messageOrder: 'newestFirst' | 'oldestFirst';
   /** Whether an attachment link redirects to its file, as a sharing link does. */
   hasStorageRedirect: boolean;
-  stalePeriodCode: number;
   isUnderMaintenance: boolean;
   revocationCode: 108 | 154;
-  /** The answer to the registration of a key that the tenant already has. */
-  repeatedRegistrationCode: 0 | 205;
-  /** The tolerance for `vDate`; past it the answer is code 105. */
-  maxClockSkewMs: number;
   /** Keyed by the path after `mobile/`, such as `grade/byPupil`. `notFound` gives HTTP 404. */
   statusOverrides: Record<string, StatusOverride | 'notFound'>;
 }
@@ -54,17 +48,13 @@ export function createDefaultSwitches(): VulcanSwitches {
     hasNullLists: false,
     hasWeeklyTimetableIds: false,
     hasModifierInGradeValue: false,
-    hasPublishedAverages: true,
     hasApiInRestUrl: true,
     hasCapsAsString: false,
     hasReadFormat: 'number',
     messageOrder: 'newestFirst',
     hasStorageRedirect: true,
-    stalePeriodCode: 206,
     isUnderMaintenance: false,
     revocationCode: 108,
-    repeatedRegistrationCode: 0,
-    maxClockSkewMs: Infinity,
     statusOverrides: {},
   };
 }

@@ -32,7 +32,7 @@ function getEnvelope(state: ServerState, request: HttpRequest, url: URL): unknow
   applyStatusOverride(state, path);
 
   const route = `${request.method} ${path}`;
-  const signature = readSignature(state, request, url);
+  const signature = readSignature(request, url);
   if (route === 'POST register/jwt') return registerByJwt(state, { request, tenant, signature });
   if (route === 'POST register/token') {
     return registerByToken(state, { request, tenant, signature });

@@ -63,11 +63,6 @@ function saveDevice(
   const existingAccesses = existingDevice?.isRevoked === false ? existingDevice.accesses : [];
   const accesses = uniqBy([...existingAccesses, ...newAccesses], getProfileId);
   state.devices.set(deviceKey, { ...device, accesses, isRevoked: false });
-
-  const { repeatedRegistrationCode } = state.switches;
-  if (existingAccesses.length > 0 && repeatedRegistrationCode !== 0) {
-    throw new StatusError(repeatedRegistrationCode);
-  }
 }
 
 export function registerByJwt(state: ServerState, registration: RegistrationRequest): null {

@@ -2,7 +2,6 @@ import { createHash, createVerify, type KeyObject } from 'node:crypto';
 import type { URL } from 'node:url';
 
 import type { HttpRequest } from '../../../../src/platform/network/sendRequest';
-import type { ServerState } from '../serverState';
 import { StatusError } from './apiErrors';
 
 const REQUIRED_HEADERS = ['vOS', 'vAPI', 'vDate', 'vCanonicalUrl', 'Signature'];
@@ -27,12 +26,9 @@ function readHeader(request: HttpRequest, name: string): string {
   return value;
 }
 
-function checkDate(state: ServerState, dateHeader: string): void {
+function checkDate(dateHeader: string): void {
   const timestamp = Date.parse(dateHeader);
   if (new Date(timestamp).toUTCString() !== dateHeader) throw new StatusError(103);
-  if (Math.abs(timestamp - state.getNow()) > state.switches.maxClockSkewMs) {
-    throw new StatusError(105);
-  }
 }
 
 function isCanonicalUrlValid(canonicalUrl: string, url: URL): boolean {
@@ -43,14 +39,10 @@ function isCanonicalUrlValid(canonicalUrl: string, url: URL): boolean {
 }
 
 /** Checks everything about the signature that needs no key. */
-export function readSignature(
-  state: ServerState,
-  request: HttpRequest,
-  url: URL,
-): RequestSignature {
+export function readSignature(request: HttpRequest, url: URL): RequestSignature {
   for (const name of REQUIRED_HEADERS) readHeader(request, name);
   if (!['Android', 'iOS'].includes(readHeader(request, 'vOS'))) throw new StatusError(103);
-  checkDate(state, readHeader(request, 'vDate'));
+  checkDate(readHeader(request, 'vDate'));
 
   const [, keyId, headerList, signature] =
     SIGNATURE_PATTERN.exec(readHeader(request, 'Signature')) ?? [];

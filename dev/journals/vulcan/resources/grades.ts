@@ -119,10 +119,8 @@ function formatAverage(grades: DemoGrade[]): string {
 }
 
 export function listGradeAverages(pupilRequest: PupilRequest) {
-  const { state, pupil, year } = pupilRequest;
+  const { pupil, year } = pupilRequest;
   const { periodId, term } = readGradePeriod(pupilRequest);
-  if (!state.switches.hasPublishedAverages) return [];
-
   const grades = listGradesInForce(year, term);
   return selectPage(pupilRequest, year.subjects).map((subject) => ({
     Id: subject.id,

@@ -14,12 +14,12 @@ function getPeriodId(startYear: number, term: Term): number {
 }
 
 export function readPeriod(pupilRequest: PupilRequest): { periodId: number; term: Term } {
-  const { state, year } = pupilRequest;
+  const { year } = pupilRequest;
   const periodId = Number(readParameter(pupilRequest, 'periodId'));
   const term = TERMS.find((candidate) => getPeriodId(year.startYear, candidate) === periodId);
   if (!term) {
     const message = 'Selected period is not in current school year';
-    throw new StatusError(state.switches.stalePeriodCode, { message });
+    throw new StatusError(206, { message });
   }
   return { periodId, term };
 }
