@@ -1,7 +1,11 @@
-import { act } from '@testing-library/react-native';
-
 import { advanceClock, installSchoolDayClock } from '../../test/support/clock';
-import { renderApp, resumeApp, setIsOnline, waitUntilIdle } from '../../test/support/renderApp';
+import {
+  performAction,
+  renderApp,
+  resumeApp,
+  setIsOnline,
+  waitUntilIdle,
+} from '../../test/support/renderApp';
 import { changeSettings, createSyncedPhone } from '../../test/support/syncedPhone';
 
 const MINUTE_MS = 60_000;
@@ -41,7 +45,7 @@ it('syncs from its timer while the app stays open', async () => {
   const timers = setIntervalSpy.mock.calls.filter(([, intervalMs]) => intervalMs === MINUTE_MS);
   advanceClock(60 * MINUTE_MS);
 
-  await act(async () => timers.forEach(([onTick]) => onTick()));
+  await performAction(() => timers.forEach(([onTick]) => onTick()));
   await waitUntilIdle(phone);
 
   expect(getSyncAgeMinutes()).toBe(0);
@@ -61,9 +65,9 @@ it('runs a sync that was due offline when the connection returns', async () => {
 it('schedules the background task at the chosen interval, and not for manual sync', async () => {
   const { backgroundScheduler } = phone.device;
 
-  await act(async () => changeSettings(phone, { syncMinutes: 120 }));
+  await performAction(() => changeSettings(phone, { syncMinutes: 120 }));
   expect(backgroundScheduler.intervalMinutes).toBe(120);
 
-  await act(async () => changeSettings(phone, { syncMinutes: 'manual' }));
+  await performAction(() => changeSettings(phone, { syncMinutes: 'manual' }));
   expect(backgroundScheduler.intervalMinutes).toBeNull();
 });

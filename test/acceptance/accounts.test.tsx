@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { CHANGED_PASSWORD, LIBRUS_LOGINS, PASSWORD } from '../../dev/journals/librus/testLogins';
 import { VULCAN_LOGINS } from '../../dev/journals/vulcan/testLogins';
@@ -8,6 +8,7 @@ import { getAccounts, getProfiles, getSecretKeys, getStudentNames } from '../sup
 import { installSchoolDayClock } from '../support/clock';
 import {
   openLink,
+  performAction,
   pressControl,
   renderApp,
   renderSignedInApp,
@@ -105,7 +106,7 @@ describe('adding an account', () => {
     await typeText('Password', PASSWORD);
 
     const button = screen.getByRole('button', { name: /^Sign in$/ });
-    await act(async () => [1, 2].forEach(() => fireEvent.press(button)));
+    await performAction(() => [1, 2].forEach(() => fireEvent.press(button)));
 
     expect(await findHeader('Zofia Kowalska')).toBeOnTheScreen();
     await waitUntilIdle(phone);
@@ -140,12 +141,12 @@ describe('adding an account', () => {
     const { pageMessage } = phone.getLoginValues(VULCAN_LOGINS.twins);
     const { onMessage } = await openPortal();
 
-    await act(async () => onMessage(pageMessage, 'https://eduvulcan.pl.example.com/'));
+    await performAction(() => onMessage(pageMessage, 'https://eduvulcan.pl.example.com/'));
     expect(phone.journals.network.requests).toEqual([]);
 
-    await act(async () => onMessage(pageMessage, PORTAL_URL));
+    await performAction(() => onMessage(pageMessage, PORTAL_URL));
     await screen.findByText('Choose students');
-    await act(async () => onMessage(pageMessage, PORTAL_URL));
+    await performAction(() => onMessage(pageMessage, PORTAL_URL));
     await waitUntilIdle(phone);
     expect(phone.journals.vulcan.getDevices()).toHaveLength(1);
   });
@@ -153,7 +154,7 @@ describe('adding an account', () => {
   it('unregisters the device when the user leaves the student selection', async () => {
     const phone = await openFreshApp();
     const { onMessage } = await openPortal();
-    await act(async () =>
+    await performAction(() =>
       onMessage(phone.getLoginValues(VULCAN_LOGINS.twins).pageMessage, PORTAL_URL),
     );
     await screen.findByText('Choose students');
@@ -246,7 +247,7 @@ describe('a profile', () => {
       notes: null,
     };
     const share = { classKey, className, authorName: 'Zofia K.' };
-    await act(() =>
+    await performAction(() =>
       phone.services.events.saveEvent({ ...content, id: 'quiz-1', profileId, share }),
     );
     await waitFor(() => expect(cloudServer.getEvents(classKey)).toHaveLength(1));
@@ -264,7 +265,7 @@ describe('a profile', () => {
 
   it('gets a sibling without another login', async () => {
     const { phone } = await openProfile(LIBRUS_LOGINS.konto);
-    await act(() => phone.services.accounts.removeProfile(getProfiles(phone)[1].id));
+    await performAction(() => phone.services.accounts.removeProfile(getProfiles(phone)[1].id));
 
     await pressControl('Add a sibling');
     await pressControl('Add 1 profile');

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { LIBRUS_LOGINS } from '../../dev/journals/librus/testLogins';
 import { VULCAN_LOGINS } from '../../dev/journals/vulcan/testLogins';
@@ -7,6 +7,7 @@ import { installSchoolDayClock } from '../support/clock';
 import {
   openLink,
   openTab,
+  performAction,
   pressControl,
   renderApp,
   syncApp,
@@ -137,7 +138,7 @@ it('keeps the editor open when storage is full, and a second Save makes no dupli
 
 it('saves to the profile that opened the editor after a notification switches profile', async () => {
   const { phone, getEvents } = await openEditor();
-  const [otherProfileId] = await act(() => phone.signIn(VULCAN_LOGINS.student));
+  const [otherProfileId] = await performAction(() => phone.signIn(VULCAN_LOGINS.student));
   await typeText('Topic', 'Ułamki');
 
   await openLink(phone, { target: 'event', profileId: otherProfileId, recordId: 'deleted' });
@@ -150,7 +151,7 @@ it('saves to the profile that opened the editor after a notification switches pr
 
 it('returns to the Agenda of its own profile after a declined switch to another', async () => {
   const { phone } = await openEditor();
-  const [otherProfileId] = await act(() => phone.signIn(VULCAN_LOGINS.student));
+  const [otherProfileId] = await performAction(() => phone.signIn(VULCAN_LOGINS.student));
   await typeText('Topic', 'Ułamki');
   await openLink(phone, { target: 'grades', profileId: otherProfileId });
   await pressControl('Keep editing');

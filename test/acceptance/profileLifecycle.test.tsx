@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { LIBRUS_LOGINS, PASSWORD } from '../../dev/journals/librus/testLogins';
 import * as lastSyncCardModule from '../../src/screens/home/LastSyncCard';
@@ -7,6 +7,7 @@ import { advanceClock, installSchoolDayClock, setClock } from '../support/clock'
 import {
   openLink,
   openTab,
+  performAction,
   pressControl,
   renderApp,
   resumeApp,
@@ -83,7 +84,7 @@ it('offers a way back from an open screen whose profile has been removed', async
   await renderApp(phone);
   await openLink(phone, { target: 'comments' });
 
-  await act(() => phone.services.accounts.removeProfile(profileIds[0]));
+  await performAction(() => phone.services.accounts.removeProfile(profileIds[0]));
 
   expect(screen.getByText('This profile has been removed')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Back' })).toBeOnTheScreen();

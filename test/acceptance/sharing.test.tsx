@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { LIBRUS_LOGINS } from '../../dev/journals/librus/testLogins';
 import { createFakeCloudServer } from '../fakes/fakeCloud';
@@ -7,6 +7,7 @@ import { installSchoolDayClock } from '../support/clock';
 import {
   openLink,
   openTab,
+  performAction,
   pressControl,
   renderApp,
   setIsOnline,
@@ -120,7 +121,7 @@ it('marks a share that arrives as new until the user leaves Agenda', async () =>
   const { author, reader } = await createClassmates();
   await openAgenda(reader.phone);
 
-  await act(() => author.saveQuiz());
+  await performAction(() => author.saveQuiz());
   expect(await screen.findByText('New')).toBeOnTheScreen();
 
   await openTab('Grades');

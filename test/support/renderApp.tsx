@@ -24,6 +24,17 @@ export async function waitForTransition() {
   });
 }
 
+/** Runs `action` while the app is open, and returns its result once the screens have updated. */
+export async function performAction<Result>(action: () => Result) {
+  let result: Result | undefined;
+  act(() => {
+    result = action();
+  });
+  await waitFor(() => Promise.allSettled([result]));
+  await waitForTransition();
+  return result;
+}
+
 /** Resolves when no request of the phone is running, and the last one's render has started none. */
 export async function waitUntilIdle({ services: { queryClient } }: TestPhone) {
   const countRequests = () => queryClient.isFetching() + queryClient.isMutating();
@@ -60,8 +71,8 @@ export async function renderSignedInApp(login: TestLogin, options?: TestPhoneOpt
 
 /** Presses the element with that role and accessible name, once it appears. */
 export async function pressControl(name: string | RegExp, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name }));
-  await waitForTransition();
+  const element = await screen.findByRole(role, { name });
+  await performAction(() => fireEvent.press(element));
 }
 
 export function openTab(name: 'Home' | 'Timetable' | 'Grades' | 'Agenda' | 'Messages') {
@@ -70,16 +81,15 @@ export function openTab(name: 'Home' | 'Timetable' | 'Grades' | 'Agenda' | 'Mess
 
 export async function typeText(label: string | RegExp, text: string) {
   const field = await screen.findByLabelText(label);
-  await act(async () => fireEvent.changeText(field, text));
+  await performAction(() => fireEvent.changeText(field, text));
 }
 
 export async function openLink(phone: TestPhone, link: DeepLink) {
-  act(() => phone.device.links.receiveUrl(formatDeepLink(link)));
-  await waitForTransition();
+  await performAction(() => phone.device.links.receiveUrl(formatDeepLink(link)));
 }
 
 export async function setIsOnline(phone: TestPhone, isOnline: boolean) {
-  await act(async () => phone.device.connectivity.setIsOnline(isOnline));
+  await performAction(() => phone.device.connectivity.setIsOnline(isOnline));
 }
 
 /** Brings the app to the foreground as the system does, without letting any timer run. */
@@ -92,6 +102,6 @@ export function resumeApp() {
 
 /** Syncs every profile while the app is open. */
 export async function syncApp(phone: TestPhone) {
-  await act(() => phone.sync());
+  await performAction(() => phone.sync());
   await waitUntilIdle(phone);
 }

@@ -1,11 +1,9 @@
-import { act } from '@testing-library/react-native';
-
 import { LIBRUS_LOGINS } from '../../dev/journals/librus/testLogins';
 import type { TestLogin } from '../../dev/journals/fakeJournal';
 import type { Grade } from '../../src/domain/model';
 import { collectionsReplaced } from '../../src/store/journal/journalSlice';
 import { createGrade } from './records';
-import { openTab, renderSignedInApp } from './renderApp';
+import { openTab, performAction, renderSignedInApp } from './renderApp';
 
 /** Opens the Grades tab. With `grades`, they replace the synced ones until the next sync. */
 export async function renderGrades(
@@ -15,7 +13,9 @@ export async function renderGrades(
   const { phone, profileId } = await renderSignedInApp(login);
   if (grades) {
     const collections = { grades: grades.map((overrides) => createGrade(overrides)) };
-    await act(async () => phone.store.dispatch(collectionsReplaced({ profileId, collections })));
+    await performAction(() =>
+      phone.store.dispatch(collectionsReplaced({ profileId, collections })),
+    );
   }
   await openTab('Grades');
   return { phone, profileId };

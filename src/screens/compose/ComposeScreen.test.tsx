@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { installSchoolDayClock } from '../../../test/support/clock';
 import { writeMessage } from '../../../test/support/messageSteps';
@@ -12,6 +12,7 @@ import { addFault, clearFaults, pauseRequests } from '../../../test/support/netw
 import {
   openLink,
   openTab,
+  performAction,
   pressControl,
   renderApp,
   typeText,
@@ -70,7 +71,7 @@ describe.each(MAILBOX_SYSTEMS)('Compose on $name', (system) => {
     student.setAttendance({ date: '2027-01-12', slot: 2 }, 'absent');
     await renderApp(phone);
     await openLink(phone, { target: 'attendance' });
-    await act(async () =>
+    await performAction(() =>
       fireEvent.press(screen.getAllByRole('button', { name: /^Ask to excuse/ })[0]),
     );
     await waitUntilIdle(phone);

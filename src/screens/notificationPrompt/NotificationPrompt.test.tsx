@@ -1,9 +1,10 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { LIBRUS_LOGINS } from '../../../dev/journals/librus/testLogins';
 import { installSchoolDayClock } from '../../../test/support/clock';
 import {
   openLink,
+  performAction,
   pressControl,
   renderApp,
   syncApp,
@@ -24,7 +25,7 @@ describe('the permission prompt', () => {
     await renderApp(phone);
     expect(queryPrompt()).toBeNull();
 
-    await act(() => phone.signIn(LIBRUS_LOGINS.parent));
+    await performAction(() => phone.signIn(LIBRUS_LOGINS.parent));
     await waitUntilIdle(phone);
     expect(queryPrompt()).toBeOnTheScreen();
     expect(notifications.permissionRequestCount).toBe(0);

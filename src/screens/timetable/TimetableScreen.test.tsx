@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
@@ -8,6 +8,7 @@ import { installSchoolDayClock } from '../../../test/support/clock';
 import {
   openLink,
   openTab,
+  performAction,
   pressControl,
   renderSignedInApp,
   setIsOnline,
@@ -37,7 +38,7 @@ const queryLesson = (name: RegExp) => screen.queryByRole('button', { name });
 it('moves to the next week on a swipe to the left, and back with the button', async () => {
   await openTimetable();
 
-  await act(async () =>
+  await performAction(() =>
     fireGestureHandler(getByGestureTestId('week-swipe'), [
       { state: State.BEGAN },
       { state: State.ACTIVE, translationX: -30 },

@@ -1,10 +1,11 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { LIBRUS_LOGINS } from '../../../dev/journals/librus/testLogins';
 import { installSchoolDayClock, setClock } from '../../../test/support/clock';
 import {
   openLink,
   openTab,
+  performAction,
   pressControl,
   renderApp,
   typeText,
@@ -26,8 +27,7 @@ async function syncGrade(student, value) {
 const getTapUrl = () => phone.device.notifications.scheduled[0].deepLinkUrl;
 
 async function tapNotification() {
-  await act(async () => phone.device.notifications.tapNotification(getTapUrl()));
-  await waitForTransition();
+  await performAction(() => phone.device.notifications.tapNotification(getTapUrl()));
 }
 
 function expectJansGradeDetail() {
