@@ -1,4 +1,4 @@
-import { createServer, installFakeClock, openAccount } from './librusHarness';
+import { createServer, installFakeClock, openAccount } from './librusSetup';
 
 installFakeClock();
 

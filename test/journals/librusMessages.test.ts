@@ -5,7 +5,7 @@ import {
   installFakeClock,
   openAccount,
   runTimersUntilSettled,
-} from './librusHarness';
+} from './librusSetup';
 
 installFakeClock();
 

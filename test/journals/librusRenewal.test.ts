@@ -1,4 +1,4 @@
-import { advanceMinutes, createServer, installFakeClock, openAccount } from './librusHarness';
+import { advanceMinutes, createServer, installFakeClock, openAccount } from './librusSetup';
 
 installFakeClock();
 

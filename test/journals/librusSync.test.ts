@@ -1,4 +1,4 @@
-import { advanceMinutes, installFakeClock, openAccount } from './librusHarness';
+import { advanceMinutes, installFakeClock, openAccount } from './librusSetup';
 
 installFakeClock();
 
