@@ -1,3 +1,4 @@
+import { VULCAN_LOGINS } from '../../../dev/journals/vulcan/testLogins';
 import { advanceClock, installSchoolDayClock } from '../../../test/support/clock';
 import { changeSettings, createSyncedPhone } from '../../../test/support/syncedPhone';
 
@@ -62,4 +63,21 @@ describe('refreshAfterReconnection', () => {
 
     expect(await checkSendsRequestsAfter(1, refresh.refreshAfterReconnection)).toBe(true);
   });
+});
+
+it('notifies one journal’s grade while the other journal has not answered', async () => {
+  await phone.signIn(VULCAN_LOGINS.student);
+  phone.journals.librus.getStudent('zofia').addGrade({ subject: 'Chemia', value: '5' });
+  const { handleRequest } = phone.journals.vulcan;
+  const notified = new Promise((resolve) => {
+    phone.device.notifications.schedule = async (type) => resolve(type);
+  });
+  phone.journals.vulcan.handleRequest = (request) => notified.then(() => handleRequest(request));
+
+  await refresh.refreshAllProfiles();
+
+  expect(await notified).toBe('grade');
+  expect(
+    phone.store.getState().accounts.profiles.map((profile) => profile.lastFailureKind),
+  ).toEqual([null, null]);
 });

@@ -1,9 +1,13 @@
 import { millisecondsInMinute } from 'date-fns/constants';
-import { sortBy } from 'es-toolkit';
+import { groupBy, sortBy } from 'es-toolkit';
 
 import type { Profile, Timestamp } from '../../domain/model';
 import { hasElapsed, isSyncDue } from '../../domain/sync/syncSchedule';
-import { selectActiveProfileId, selectProfiles } from '../../store/accounts/accountSelectors';
+import {
+  selectActiveProfileId,
+  selectProfileAccount,
+  selectProfiles,
+} from '../../store/accounts/accountSelectors';
 import type { NotificationService } from '../notifications/notificationService';
 import type { ServiceContext } from '../serviceContext';
 import type { SharingService } from '../sharing/sharingService';
@@ -27,9 +31,7 @@ export function createRefreshService(
 ) {
   const attemptTimes = new Map<string, Timestamp>();
 
-  /** Never rejects: a failure is recorded in the store, where the banners read it. */
-  async function refreshProfiles(profileIds: string[], isManual = false): Promise<void> {
-    if (profileIds.length === 0) return;
+  async function refreshGroup(profileIds: string[], isManual: boolean): Promise<void> {
     await Promise.all(
       profileIds.map(async (profileId) => {
         attemptTimes.set(profileId, Date.now());
@@ -39,6 +41,16 @@ export function createRefreshService(
       }),
     );
     await Promise.allSettled([notifications.deliverPending(), device.widgetHost?.requestRedraw()]);
+  }
+
+  /** Never rejects: a failure is recorded in the store, where the banners read it. */
+  async function refreshProfiles(profileIds: string[], isManual = false): Promise<void> {
+    // Twins are notified together, and a slow journal does not delay another's notifications.
+    const groups = groupBy(
+      profileIds,
+      (profileId) => selectProfileAccount(store.getState(), profileId)?.systemType ?? '',
+    );
+    await Promise.all(Object.values(groups).map((group) => refreshGroup(group, isManual)));
   }
 
   /** The active profile is first, so that its requests are first in each host's queue. */
