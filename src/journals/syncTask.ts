@@ -30,7 +30,7 @@ export interface ResourceTask<R extends Resource> {
   scopeKey: string;
   /** The Monday of a timetable task. */
   weekStart?: DateString;
-  /** `routine` tasks run in every sync, `daily` ones once a day. */
+  /** `routine` tasks run in every sync, `daily` ones once a day, or hourly on a manual refresh. */
   refresh: 'routine' | 'daily';
   /** True for a part, such as point grades, whose absence leaves the resource available. */
   isSupplementary?: boolean;

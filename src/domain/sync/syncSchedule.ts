@@ -1,5 +1,10 @@
 import { isWeekend } from 'date-fns/isWeekend';
-import { millisecondsInDay, millisecondsInMinute, millisecondsInWeek } from 'date-fns/constants';
+import {
+  millisecondsInDay,
+  millisecondsInHour,
+  millisecondsInMinute,
+  millisecondsInWeek,
+} from 'date-fns/constants';
 
 import type { DateString, FreeDay, ScopeState, SyncInterval, Timestamp } from '../model';
 import { addDaysToDate, getWeekStart, isDateInRange, toCalendarDate } from '../schoolTime';
@@ -22,13 +27,16 @@ interface ScopeSchedule {
 
 export function isScopeDue(scope: ScopeState | undefined, schedule: ScopeSchedule): boolean {
   if (!scope) return true;
-  const isDayOld = hasElapsed(scope.attemptedAt, millisecondsInDay, schedule.now);
-  if (!scope.failure) return schedule.refresh === 'routine' || isDayOld;
+  if (!scope.failure) {
+    const maxAgeMs = schedule.isManual ? millisecondsInHour : millisecondsInDay;
+    return schedule.refresh === 'routine' || hasElapsed(scope.attemptedAt, maxAgeMs, schedule.now);
+  }
   // A school can publish its timetable at any hour; other modules rarely change.
   if (scope.failure.kind === 'notPublished' || !isUnavailability(scope.failure.kind)) return true;
   // A firewall refuses requests like a disabled module does, but only for a while.
   const hasLoadedRecently = !hasElapsed(scope.loadedAt, millisecondsInWeek, schedule.now);
   if (scope.failure.kind === 'notOffered' && hasLoadedRecently) return true;
+  const isDayOld = hasElapsed(scope.attemptedAt, millisecondsInDay, schedule.now);
   return isDayOld || (schedule.isManual && !scope.isSupplementary);
 }
 
