@@ -50,6 +50,8 @@ export async function openSliceStorage(
       if (latestValues.get(key) === value) return;
       latestValues.set(key, value);
       pendingValues.set(key, value);
+      // Lets the other slices of the same flush join this write, which Android makes atomic.
+      await Promise.resolve();
       await writePendingValues().catch(noop);
     },
     removeItem: (key: string) => storage.multiRemove([key]),
