@@ -26,7 +26,9 @@ export function DropdownList<Value extends OptionValue>({
   const items = options.map((option, index) => ({
     key: index,
     value: (
-      <Text variant="rowTitle">{option.value === value ? `${option.label} ✓` : option.label}</Text>
+      <Text variant="rowTitle" role="radio" aria-checked={option.value === value}>
+        {option.value === value ? `${option.label} ✓` : option.label}
+      </Text>
     ),
   }));
 

@@ -15,6 +15,12 @@ export function AgendaScreen({ navigation }: TabScreenProps<'Agenda'>) {
   const [filter, setFilter] = useState<AgendaFilter>('all');
   useMarkSeenOnLeave('event');
 
+  function addEvent(): void {
+    // A new event is not done, so that filter would hide it.
+    if (filter === 'done') setFilter('all');
+    navigation.navigate('EventEditor', {});
+  }
+
   return (
     <Screen
       edges={[]}
@@ -32,11 +38,7 @@ export function AgendaScreen({ navigation }: TabScreenProps<'Agenda'>) {
         </View>
       }
       floatingAction={
-        <FloatingActionButton
-          icon="add"
-          label={t('agenda.editor.newTitle')}
-          onPress={() => navigation.navigate('EventEditor', {})}
-        />
+        <FloatingActionButton icon="add" label={t('agenda.editor.newTitle')} onPress={addEvent} />
       }
     >
       {/* The key opens each profile's and each filter's list at today, collapsed. */}

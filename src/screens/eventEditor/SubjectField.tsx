@@ -2,7 +2,7 @@ import { union } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, OptionSheet, PickerField, SubjectTile } from '../../components';
+import { Banner, Select } from '../../components';
 import { useProfileId } from '../../components/app/ProfileScope';
 import { useToday } from '../../components/app/useClock';
 import { findSlotOnDay } from '../../domain/events/eventSlot';
@@ -23,7 +23,6 @@ export function SubjectField({ form }: { form: EventForm }) {
   const timetable = useAppSelector((state) => selectTimetable(state, profileId));
   const subjectNames = useAppSelector((state) => selectSubjectNames(state, profileId));
   const { date, slot, subject, setScheduleValues } = useScheduleValues(form);
-  const [isPicking, setIsPicking] = useState(false);
   const [chosenSubject, setChosenSubject] = useState<string | null>(null);
 
   const nextLesson =
@@ -33,7 +32,6 @@ export function SubjectField({ form }: { form: EventForm }) {
   const options = union(subjectNames, subject === null ? [] : [subject]).map((name) => ({
     value: name,
     label: name,
-    leading: <SubjectTile subject={name} size="small" />,
   }));
 
   function selectSubject(newSubject: string | null): void {
@@ -44,12 +42,11 @@ export function SubjectField({ form }: { form: EventForm }) {
 
   return (
     <>
-      <PickerField
+      <Select
         label={t('agenda.editor.subject')}
+        options={[{ value: null, label: t('common.none') }, ...options]}
         value={subject}
-        placeholder={t('common.none')}
-        icon="expand-more"
-        onPress={() => setIsPicking(true)}
+        onChange={selectSubject}
       />
       {nextLesson && (nextLesson.date !== date || nextLesson.slot !== slot) && (
         <Banner
@@ -65,14 +62,6 @@ export function SubjectField({ form }: { form: EventForm }) {
           }}
         />
       )}
-      <OptionSheet
-        isVisible={isPicking}
-        onClose={() => setIsPicking(false)}
-        title={t('agenda.editor.subject')}
-        options={[{ value: null, label: t('common.none') }, ...options]}
-        value={subject}
-        onChange={selectSubject}
-      />
     </>
   );
 }
