@@ -1,4 +1,5 @@
-import { View } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
 
 import { Icon } from '../text/Icon';
 import { Text } from '../text/Text';
@@ -10,9 +11,14 @@ export interface FieldMessageProps {
 }
 
 export function FieldMessage({ error, hint }: FieldMessageProps) {
+  // `aria-live` works only on Android.
+  useEffect(() => {
+    if (error) AccessibilityInfo.announceForAccessibility(error);
+  }, [error]);
+
   if (error) {
     return (
-      <View accessible role="alert" aria-live="polite" className="flex-row gap-1.5 px-1 pt-1.5">
+      <View accessible role="alert" className="flex-row gap-1.5 px-1 pt-1.5">
         <Icon name="error" color="accent" size={18} />
         <Text variant="detail" className="flex-1 font-semibold text-accent">
           {error}
