@@ -93,7 +93,7 @@ it('marks changed lessons in words', async () => {
   const { phone, zofia } = await createSyncedPhone();
   zofia.cancelLesson({ date: '2027-01-13', slot: 1 });
   zofia.substituteLesson({ date: '2027-01-13', slot: 2 }, { room: '99' });
-  await phone.sync();
+  await phone.syncProfiles();
   const [firstRow, secondRow] = getRows(await drawWidget(phone.device)).map(getTexts);
 
   expect(firstRow).toContain('Cancelled');

@@ -24,7 +24,7 @@ it.each([
   const [profileId] = await phone.addAccount(login);
   phone.journals.network.faultRules = [{ urlPattern, fault }];
 
-  await phone.sync();
+  await phone.syncProfiles();
 
   expect(phone.getProfile(profileId).isEnrolled).toBe(true);
 });
@@ -40,7 +40,7 @@ it('does not end the enrolment when LIBRUS refuses the school and its token name
     },
   ];
 
-  await phone.sync();
+  await phone.syncProfiles();
 
   expect(phone.getProfile(profileId).isEnrolled).toBe(true);
 });

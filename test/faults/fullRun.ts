@@ -64,7 +64,7 @@ export async function performFullRun(phone: TestPhone, server: FakeCloudServer) 
   const classmateEvent = { ...createQuizContent('Mapa'), id: randomUUID(), authorName: 'Kuba W.' };
   const { classKey } = phone.getProfile(firstId);
   server.publishEvent('classmate', { ...classmateEvent, classKey });
-  await phone.sync();
+  await phone.syncProfiles();
   for (const profileId of profileIds) {
     await exerciseMailbox(phone, profileId);
     await exerciseAgenda(phone, profileId);

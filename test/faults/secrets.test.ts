@@ -68,7 +68,7 @@ describe('after a full run with every login method', () => {
         const isLoginPage = request.method === 'GET' && /OAuth|loguj|login$/.test(request.url);
         return isLoginPage ? sendRequest(request, options) : createResponse(request);
       });
-      await phone.sync();
+      await phone.syncProfiles();
       for (const login of FULL_RUN_LOGINS)
         errors.push(await startSignIn(phone, login).catch((error) => error));
       for (const profileId of profileIds) {

@@ -104,8 +104,8 @@ describe.each(JOURNAL_SYSTEMS)('on $name', ({ login, getStudent }) => {
     const phone = await startApp();
     journals.network.requests.length = 0;
 
-    await phone.sync();
-    await (await phone.restart()).sync();
+    await phone.syncProfiles();
+    await (await phone.restart()).syncProfiles();
 
     expect(getBanner(phone)).toBe('needsRelogin');
     expect(journals.network.requests).toEqual([]);
@@ -164,13 +164,13 @@ describe('full storage', () => {
   });
 
   it('shows the synced data with a warning, and stores it once there is space', async () => {
-    await phone.sync();
+    await phone.syncProfiles();
     const lessons = phone.getRecords(profileId, 'lessons');
     expect(lessons).not.toEqual([]);
     expect(hasWriteFailure()).toBe(true);
 
     phone.device.keyValueStorage.restoreWrites();
-    await phone.sync();
+    await phone.syncProfiles();
 
     expect(hasWriteFailure()).toBe(false);
     expect((await phone.restart()).getRecords(profileId, 'lessons')).toEqual(lessons);
@@ -197,7 +197,7 @@ describe.each(JOURNAL_SYSTEMS.slice(1))('during the first sync of $name siblings
     const phone = await createTestPhone();
     const profileIds = await phone.addAccount(login);
     phone.journals.network.latencyMs = LATENCY_MS;
-    const sync = phone.sync();
+    const sync = phone.syncProfiles();
     await jest.advanceTimersByTimeAsync(roundTripCount * LATENCY_MS);
     await action(phone.services.accounts, profileIds);
     await runTimersUntilSettled(sync);

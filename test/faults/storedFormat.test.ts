@@ -71,7 +71,7 @@ describe('the fixture of format 1', () => {
   it('has credentials that every adapter can use', async () => {
     const syncedPhone = await openFixture();
 
-    await syncedPhone.sync();
+    await syncedPhone.syncProfiles();
 
     const librusAccounts = getAccounts(syncedPhone).filter(
       ({ systemType }) => systemType === 'librus',

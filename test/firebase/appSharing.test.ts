@@ -18,7 +18,7 @@ const findEvent = (member: ClassMember, eventId: string) =>
 /** A cold emulator can answer after a sync has stopped waiting for it. */
 function syncUntil(member: ClassMember, assertCondition: () => void) {
   return waitUntil(async () => {
-    await member.phone.sync();
+    await member.phone.syncProfiles();
     assertCondition();
   });
 }
@@ -42,7 +42,7 @@ it('Acceptance 6: a shared quiz reaches a classmate, who can hide but not delete
     kind: 'permissionDenied',
   });
   await reader.events.setEventHidden(reader.profileId, id, true);
-  await author.phone.sync();
+  await author.phone.syncProfiles();
   expect(findEvent(reader, id)).toBeUndefined();
   expect(findEvent(author, id)).toMatchObject({ shareStatus: 'published' });
   await author.sharing.deleteMySharedData();

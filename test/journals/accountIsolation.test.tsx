@@ -97,7 +97,7 @@ async function syncTwoAccounts(forcedOptions = {}) {
     ...(await phone.addAccount(LIBRUS_LOGINS.classmate)),
   ];
   journals.network.requests.length = 0;
-  await phone.sync();
+  await phone.syncProfiles();
   return { phone, profileIds };
 }
 

@@ -68,7 +68,7 @@ describe.each(JOURNAL_SYSTEMS)('the $name adapter', ({ login, getStudent }) => {
       const collections = names.map(getRecords);
       advanceClock(hourCount * HOUR_MS);
 
-      await phone.sync();
+      await phone.syncProfiles();
 
       expect(names.filter((name, index) => getRecords(name) !== collections[index])).toEqual([]);
     });
@@ -78,18 +78,21 @@ describe.each(JOURNAL_SYSTEMS)('the $name adapter', ({ login, getStudent }) => {
     it('reports a new grade once when two syncs overlap', async () => {
       student.addGrade({ subject: 'Chemia', value: '5' });
 
-      await Promise.all([phone.sync(), phone.services.refresh.refreshProfiles([profileId], true)]);
-      await phone.sync();
+      await Promise.all([
+        phone.syncProfiles(),
+        phone.services.refresh.refreshProfiles([profileId], true),
+      ]);
+      await phone.syncProfiles();
 
       expect(getSummaries()).toMatchObject([{ kind: 'grade', subject: 'Chemia', value: '5' }]);
     });
 
     it('keeps one row for a grade that changes from 2 to 6', async () => {
       const gradeId = student.addGrade({ subject: 'Matematyka', value: '2' });
-      await phone.sync();
+      await phone.syncProfiles();
 
       student.changeGrade(gradeId, '6');
-      await phone.sync();
+      await phone.syncProfiles();
 
       const grades = getRecords('grades').filter(
         ({ subject, kind }) => subject === 'Matematyka' && kind === 'normal',
@@ -100,10 +103,10 @@ describe.each(JOURNAL_SYSTEMS)('the $name adapter', ({ login, getStudent }) => {
     it('removes a grade that the teacher deleted', async () => {
       const grades = getRecords('grades');
       const gradeId = student.addGrade({ subject: 'Matematyka', value: '1' });
-      await phone.sync();
+      await phone.syncProfiles();
 
       student.removeGrade(gradeId);
-      await phone.sync();
+      await phone.syncProfiles();
 
       expect(getRecords('grades')).toEqual(grades);
     });
@@ -129,7 +132,7 @@ describe.each(JOURNAL_SYSTEMS)('the $name adapter', ({ login, getStudent }) => {
     ])('reports exactly one %s change (case %#)', async (kind, changeJournal) => {
       changeJournal();
 
-      await phone.sync();
+      await phone.syncProfiles();
 
       expect(getSummaries()).toMatchObject([{ kind }]);
     });
@@ -137,11 +140,11 @@ describe.each(JOURNAL_SYSTEMS)('the $name adapter', ({ login, getStudent }) => {
     it('updates an absence that is excused three weeks later', async () => {
       const position = { date: '2027-01-12', slot: 3 };
       student.setAttendance(position, 'absent');
-      await phone.sync();
+      await phone.syncProfiles();
       setClock('2027-02-02 10:00');
 
       student.setAttendance(position, 'excused');
-      await phone.sync();
+      await phone.syncProfiles();
 
       expect(getRecords('attendance')).toContainEqual(
         expect.objectContaining({ ...position, type: 'excused' }),
@@ -163,7 +166,7 @@ describe.each(JOURNAL_SYSTEMS)('the $name adapter', ({ login, getStudent }) => {
       student.addFreeDays({ name: 'Przerwa', startDate: '2027-03-01', endDate: '2027-03-14' });
       setClock('2027-03-02 10:00');
 
-      await phone.sync();
+      await phone.syncProfiles();
 
       expect(getRecords('lessons').some(({ date }) => date === '2027-03-15')).toBe(true);
     });
@@ -174,7 +177,7 @@ describe.each(JOURNAL_SYSTEMS)('the $name adapter', ({ login, getStudent }) => {
       setClock('2027-03-02 10:00');
       student.addGrade({ subject: 'Matematyka', value: '6-' });
 
-      await phone.sync();
+      await phone.syncProfiles();
 
       expect(getRecords('grades')).toContainEqual(
         expect.objectContaining({ value: '6-', term: 2 }),
@@ -190,7 +193,7 @@ describe.each(JOURNAL_SYSTEMS)('the $name adapter', ({ login, getStudent }) => {
         lastYear = { profile, grades: getRecords('grades'), inbox: getRecords('inbox') };
         setClock('2027-09-01 10:00');
         student.startNextSchoolYear();
-        await phone.sync();
+        await phone.syncProfiles();
       });
 
       it('moves the profile to the next class with a new class key', () => {
@@ -211,7 +214,7 @@ describe.each(JOURNAL_SYSTEMS)('the $name adapter', ({ login, getStudent }) => {
 
     it('sends no request after the login was refused', async () => {
       student.revokeAccess();
-      await phone.sync();
+      await phone.syncProfiles();
       phone = await phone.restart();
       phone.journals.network.requests.length = 0;
 
@@ -225,7 +228,7 @@ describe.each(JOURNAL_SYSTEMS)('the $name adapter', ({ login, getStudent }) => {
       const grades = getRecords('grades');
       student.endEnrolment();
       advanceClock(25 * HOUR_MS);
-      await phone.sync();
+      await phone.syncProfiles();
       phone.journals.network.requests.length = 0;
 
       await phone.services.refresh.refreshProfiles([profileId]);
@@ -245,7 +248,7 @@ it.each(JOURNAL_SYSTEMS.filter(({ name }) => name !== 'LIBRUS Synergia'))(
     getStudent(phone.journals).endEnrolment();
     advanceClock(25 * HOUR_MS);
 
-    await phone.sync();
+    await phone.syncProfiles();
 
     expect(phone.getProfile(profileId).isEnrolled).toBe(false);
     expect(selectSyncProblem(phone.store.getState(), profileId)).toBeNull();

@@ -43,7 +43,7 @@ describe('reading', () => {
   it('loads messages from before the daily window as the last page', async () => {
     const { session, profile, clock } = await openAccount();
     clock.now += 150 * DAY_MS;
-    await profile.sync(({ resource }) => resource === 'inbox');
+    await profile.runTasks(({ resource }) => resource === 'inbox');
     expect(profile.getRecords('inbox')).toEqual([]);
     const batch = await session.createMessagePageTask(profile.getContext(), 'inbox', 2).load();
     expect(batch.records.length).toBeGreaterThan(0);

@@ -65,7 +65,7 @@ function createProfile(session, student, clock) {
       profile.unreadableRecords.push(...batch.unreadableRecords);
       return batch;
     },
-    sync: (isIncluded = () => true) =>
+    runTasks: (isIncluded = () => true) =>
       Promise.all(profile.getTasks().filter(isIncluded).map(profile.runTask)),
     getSnapshot: () => ({ ...collections }),
   };

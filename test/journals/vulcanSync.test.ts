@@ -10,7 +10,7 @@ async function syncWithSwitches(switches) {
   lena.moveLesson({ date: '2026-12-10', slot: 3 }, { date: '2026-12-15', slot: 8 });
   lena.substituteLesson({ date: TODAY, slot: 2 }, { room: '101' });
   lena.cancelLesson({ date: TODAY, slot: 4 });
-  await profile.sync();
+  await profile.runTasks();
   expect(profile.unreadableRecords).toEqual([]);
   return profile;
 }
@@ -59,7 +59,7 @@ describe('a full sync', () => {
   it('has tasks with distinct keys, whose scopes exclude the records of the others', async () => {
     const { profile } = await openAccount();
     const tasks = profile.getTasks();
-    const batches = await profile.sync();
+    const batches = await profile.runTasks();
     expect(new Set(tasks.map(({ scopeKey }) => scopeKey)).size).toBe(tasks.length);
     batches.forEach(({ isInScope }, index) => {
       const otherRecords = batches
@@ -84,7 +84,7 @@ describe('a full sync', () => {
 
 describe('a routine sync', () => {
   const syncRoutine = (session, profile) =>
-    Promise.all([session.fetchStudent(profile.getContext()), profile.sync(isRoutine)]);
+    Promise.all([session.fetchStudent(profile.getContext()), profile.runTasks(isRoutine)]);
 
   it('sends 14 requests, with the timetable, grades and inbox among the first five', async () => {
     const { session, profile, network } = await openAccount();
@@ -111,7 +111,7 @@ describe('a routine sync', () => {
 
   it('changes nothing after a full sync', async () => {
     const profile = await syncWithSwitches({});
-    await profile.sync(isRoutine);
+    await profile.runTasks(isRoutine);
     expect(profile.getSnapshot()).toEqual((await syncWithSwitches({})).getSnapshot());
   });
 
@@ -119,7 +119,7 @@ describe('a routine sync', () => {
     const { profile, lena } = await openAccount();
     const gradeId = lena.addGrade({ subject: 'Matematyka', value: '2', weight: 9 });
     const syncValues = async () => {
-      await profile.sync(isRoutine);
+      await profile.runTasks(isRoutine);
       return profile
         .getRecords('grades')
         .flatMap(({ weight, value }) => (weight === 9 ? value : []));
@@ -134,7 +134,7 @@ describe('a routine sync', () => {
   it("keeps a grade out of the sibling's records", async () => {
     const { profiles, lena } = await openAccount();
     lena.addGrade({ subject: 'Matematyka', value: '2', weight: 9 });
-    await Promise.all(profiles.map((profile) => profile.sync(isRoutine)));
+    await Promise.all(profiles.map((profile) => profile.runTasks(isRoutine)));
     const hasGrade = (profile) => profile.getRecords('grades').some(({ weight }) => weight === 9);
     expect(profiles.map(hasGrade)).toEqual([true, false]);
   });
@@ -143,9 +143,9 @@ describe('a routine sync', () => {
     const { profile, lena } = await openAccount();
     const position = { date: '2026-11-10', slot: 2 };
     lena.setAttendance(position, 'absent');
-    await profile.sync();
+    await profile.runTasks();
     lena.setAttendance(position, 'excused');
-    await profile.sync(isRoutine);
+    await profile.runTasks(isRoutine);
     expect(profile.getRecords('attendance')).toContainEqual(
       expect.objectContaining({ ...position, type: 'excused' }),
     );
@@ -207,7 +207,7 @@ describe('the student', () => {
     const { session, profile, lena, clock } = await openAccount();
     clock.now = Date.parse('2027-08-30T12:00:00Z');
     lena.addMessage({ subject: 'Wakacje', html: 'Do zobaczenia' });
-    await profile.sync();
+    await profile.runTasks();
     const getRecords = () => [...profile.getRecords('grades'), ...profile.getRecords('inbox')];
     const lastYearRecords = getRecords();
 
@@ -216,7 +216,7 @@ describe('the student', () => {
     await Promise.allSettled(profile.getTasks().map(profile.runTask));
     const { studentKey } = profile.student;
     profile.student = await session.fetchStudent(profile.getContext());
-    await profile.sync();
+    await profile.runTasks();
     expect(profile.student).toMatchObject({
       studentKey,
       classLevel: 7,

@@ -102,6 +102,6 @@ export function resumeApp() {
 
 /** Syncs every profile while the app is open. */
 export async function syncApp(phone: TestPhone) {
-  await performAction(() => phone.sync());
+  await performAction(() => phone.syncProfiles());
   await waitUntilIdle(phone);
 }

@@ -59,7 +59,7 @@ async function startPhone(device: FakeDevice, journals: FakeJournals) {
     getLoginValues,
     addAccount,
     signIn,
-    sync: () => services.refresh.refreshAllProfiles(),
+    syncProfiles: () => services.refresh.refreshAllProfiles(),
     getRecords: <Name extends CollectionName>(profileId: string, name: Name) =>
       selectCollection(store.getState(), profileId, name),
   };

@@ -30,7 +30,7 @@ async function submitRefusedLogin(context: StepContext, methodName: string, valu
 async function prepareFamily({ phone, journals }: PreparationContext) {
   journals.librus.getStudent('jan').addGrade({ subject: 'Matematyka', value: '5' });
   journals.vulcan.getStudent('tymon').revokeAccess();
-  await phone.sync();
+  await phone.syncProfiles();
 }
 
 const SIGN_IN_SCENARIOS: Scenario[] = [

@@ -41,7 +41,7 @@ async function saveOwnEvent(context: PreparationContext, isShared: boolean) {
 async function addEvents(context: PreparationContext) {
   publishAsClassmate(context, 'quiz', 'Kuba W.');
   await saveOwnEvent(context, false);
-  await context.phone.sync();
+  await context.phone.syncProfiles();
 }
 
 function markOldHomeworkDone(context: PreparationContext) {

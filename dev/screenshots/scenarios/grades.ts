@@ -40,13 +40,13 @@ function createGradeLink(isMatch: (grade: Grade) => boolean) {
 
 async function addNewGrade({ phone, journals }: PreparationContext) {
   journals.librus.getStudent('zofia').addGrade({ subject: 'Biologia', value: '5+', weight: 2 });
-  await phone.sync();
+  await phone.syncProfiles();
 }
 
 async function startNextSchoolYear({ phone, journals, setClock }: PreparationContext) {
   setClock('2027-09-02 10:22');
   journals.librus.getStudent('zofia').startNextSchoolYear();
-  await phone.sync();
+  await phone.syncProfiles();
 }
 
 const gradesScenarios: Scenario[] = [

@@ -8,13 +8,13 @@ async function addChanges({ phone, journals, setClock }: PreparationContext) {
   const jan = journals.librus.getStudent('jan');
   zofia.addNote({ text: 'Pomoc w przygotowaniu szkolnego kiermaszu.', isPositive: true });
   jan.setAttendance({ date: '2027-01-12', slot: 1 }, 'late');
-  await phone.sync();
+  await phone.syncProfiles();
   setClock('2027-01-14 10:22');
   zofia.addGrade({ subject: 'Matematyka', value: '5' });
   zofia.moveLesson({ date: '2027-01-15', slot: 2 }, { date: '2027-01-19', slot: 8 });
   jan.addTest({ subject: 'Matematyka', date: '2027-01-20', topic: 'Ułamki zwykłe' });
   jan.addMessage({ subject: 'Wycieczka do Wieliczki', html: 'Zbiórka o 7:45.' });
-  await phone.sync();
+  await phone.syncProfiles();
 }
 
 async function openNotificationSettings({ page, t }: StepContext) {

@@ -7,7 +7,7 @@ async function addNewRecords({ journals, phone }: PreparationContext) {
   const student = journals.librus.getStudent('zofia');
   student.setAttendance({ date: '2027-01-13', slot: 1 }, 'late');
   student.addNote({ text: 'Pomoc w przygotowaniu szkolnego kiermaszu.', isPositive: true });
-  await phone.sync();
+  await phone.syncProfiles();
 }
 
 async function showSubjects({ page, t }: StepContext) {

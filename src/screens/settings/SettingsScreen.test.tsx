@@ -52,7 +52,7 @@ async function receiveLuckyNumber(phone, date, offsetFromOwnNumber) {
   const number = registerNumber + offsetFromOwnNumber;
   phone.journals.librus.getStudent('zofia').setLuckyNumber({ date, number });
   setClock(`${date} 07:30`);
-  await phone.sync();
+  await phone.syncProfiles();
   return phone.device.notifications.scheduled.filter(({ type }) => type === 'luckyNumber');
 }
 

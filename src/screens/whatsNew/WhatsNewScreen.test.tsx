@@ -21,7 +21,7 @@ let phone, zofia, zofiaId, janId;
 
 async function syncGrade(student, value) {
   phone.journals.librus.getStudent(student).addGrade({ subject: 'Matematyka', value });
-  await phone.sync();
+  await phone.syncProfiles();
 }
 
 const getTapUrl = () => phone.device.notifications.scheduled[0].deepLinkUrl;

@@ -43,7 +43,7 @@ describe('removing a profile', () => {
 
     await phone.services.accounts.removeProfile(zofiaId);
     const restartedPhone = await phone.restart();
-    await restartedPhone.sync();
+    await restartedPhone.syncProfiles();
 
     expect(restartedPhone.getProfile(janId).lastSyncAt).toBe(Date.now());
   });
@@ -94,7 +94,7 @@ describe('removing a profile', () => {
     phone.journals.librus.expireSessions('gateway', 'web', 'messages');
     phone.journals.network.latencyMs = 5;
     phone.journals.network.requests.length = 0;
-    const runningSync = phone.sync();
+    const runningSync = phone.syncProfiles();
     await waitUntil(() => expect(phone.journals.network.requests).not.toEqual([]), 1);
 
     await phone.services.accounts.removeProfile(profileId);
@@ -136,7 +136,7 @@ describe('a login that no longer works', () => {
     phone.device.secureStorage.values.clear();
     phone = await phone.restart();
 
-    await phone.sync();
+    await phone.syncProfiles();
 
     expect(selectSyncProblem(phone.store.getState(), profileId)).toBe('needsRelogin');
     expect(phone.getRecords(profileId, 'grades')).not.toEqual([]);
@@ -147,12 +147,12 @@ describe('a profile that stopped syncing', () => {
   it('stays readable without requests or a banner', async () => {
     const [profileId] = await phone.signIn(LIBRUS_LOGINS.parent);
     phone.journals.librus.getStudent('zofia').endEnrolment();
-    await phone.sync();
+    await phone.syncProfiles();
 
     await phone.services.accounts.stopSyncing(profileId);
     phone = await phone.restart();
     phone.journals.network.requests.length = 0;
-    await phone.sync();
+    await phone.syncProfiles();
 
     expect(phone.journals.network.requests).toEqual([]);
     expect(selectSyncProblem(phone.store.getState(), profileId)).toBeNull();
@@ -162,7 +162,7 @@ describe('a profile that stopped syncing', () => {
   it('is not resumed by a sync that was running', async () => {
     const [profileId] = await phone.addAccount(LIBRUS_LOGINS.parent);
 
-    await Promise.all([phone.sync(), phone.services.accounts.stopSyncing(profileId)]);
+    await Promise.all([phone.syncProfiles(), phone.services.accounts.stopSyncing(profileId)]);
 
     expect(phone.getProfile(profileId).isEnrolled).toBe(false);
   });
@@ -192,7 +192,7 @@ describe('siblings', () => {
       accountId,
       await accounts.fetchSiblings(accountId),
     );
-    await phone.sync();
+    await phone.syncProfiles();
 
     expect(getStudentNames(phone)).toEqual(expectedNames);
     expect(phone.getRecords(siblingId, 'grades')).not.toEqual([]);
@@ -209,7 +209,7 @@ it('keeps an entered register number across a sync and a restart', async () => {
   const [profileId] = await phone.addAccount(VULCAN_LOGINS.token);
 
   await phone.services.accounts.saveRegisterNumber(profileId, 17);
-  await phone.sync();
+  await phone.syncProfiles();
 
   expect(selectRegisterNumber((await phone.restart()).store.getState(), profileId)).toBe(17);
 });

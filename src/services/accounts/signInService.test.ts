@@ -107,7 +107,7 @@ describe('another sign-in', () => {
 
     await phone.addAccount(VULCAN_LOGINS.student);
     await waitUntil(() => expect(getThumbprints()).not.toContain(oldThumbprint));
-    await phone.sync();
+    await phone.syncProfiles();
 
     expect(getThumbprints()).toHaveLength(1);
     expect(getProfiles(phone)[0].lastSyncAt).toBe(Date.now());
@@ -120,7 +120,7 @@ describe('another sign-in', () => {
     await waitUntil(() =>
       expect(phone.journals.network.requests.some(({ url }) => /wyloguj/.test(url))).toBe(true),
     );
-    await phone.sync();
+    await phone.syncProfiles();
 
     expect(phone.journals.librus.counters.passwordSubmissions).toBe(2);
   });
@@ -140,12 +140,12 @@ describe('another sign-in', () => {
     const [profileId] = await phone.addAccount(LIBRUS_LOGINS.parent);
     const pending = await startSignIn(phone, LIBRUS_LOGINS.konto);
     phone.journals.network.latencyMs = 10;
-    const runningSync = phone.sync();
+    const runningSync = phone.syncProfiles();
 
     await phone.services.accounts.addProfiles(pending, pending.students);
     await runningSync;
     phone.journals.librus.getStudent('zofia').addGrade({ subject: 'Matematyka', value: '6-' });
-    await phone.sync();
+    await phone.syncProfiles();
 
     expect(phone.getRecords(profileId, 'grades').map(({ value }) => value)).toContain('6-');
   });
@@ -176,7 +176,7 @@ describe('a re-login', () => {
   it('makes the account sync again after a password change', async () => {
     await phone.signIn(LIBRUS_LOGINS.parent);
     phone.journals.librus.getStudent('zofia').revokeAccess();
-    await phone.sync();
+    await phone.syncProfiles();
     expect(getAccounts(phone)[0].status).toBe('needsRelogin');
 
     await phone.signIn(createSynergiaLogin('1234567', CHANGED_PASSWORD));

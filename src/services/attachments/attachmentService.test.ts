@@ -30,7 +30,7 @@ describe.each(MAILBOX_SYSTEMS)('a $name attachment', (system) => {
   it('is found offline after a sync and a restart', async () => {
     const { phone, profileId, attachments, downloadFile } = await createAttachmentPhone(system);
     const location = await downloadFile();
-    await phone.sync();
+    await phone.syncProfiles();
     phone.device.connectivity.setIsOnline(false);
     const { services } = await phone.restart();
 
@@ -56,7 +56,7 @@ describe.each(MAILBOX_SYSTEMS)('a $name attachment', (system) => {
       topic: 'Karta',
       fileNames: ['Karta 7.pdf'],
     });
-    await phone.sync();
+    await phone.syncProfiles();
     const attachment = phone
       .getRecords(profileId, 'homework')
       .flatMap(({ attachments }) => attachments)

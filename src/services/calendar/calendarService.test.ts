@@ -38,7 +38,7 @@ it('keeps the UID of a lesson that is cancelled between two exports', async () =
   const firstEntries = await exportCalendar(phone, profileId);
 
   phone.journals.librus.getStudent('zofia').cancelLesson({ date: '2027-01-14', slot: 2 });
-  await phone.sync();
+  await phone.syncProfiles();
   const secondEntries = await exportCalendar(phone, profileId);
 
   const listUids = (entries) => entries.map(({ uid }) => uid).sort();

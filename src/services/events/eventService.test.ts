@@ -30,7 +30,7 @@ it('neither keeps nor publishes an event that could not be stored', async () => 
   await expect(author.saveQuiz()).rejects.toBeInstanceOf(StorageWriteError);
 
   author.phone.device.keyValueStorage.restoreWrites();
-  await author.phone.sync();
+  await author.phone.syncProfiles();
   expect(author.getEvents()).toEqual([]);
   expect(getPublished()).toEqual([]);
 });
@@ -92,7 +92,7 @@ it('returns the same agenda after a sync with no changes', async () => {
   const { phone, getAgenda } = await createStudent();
   const agendaBefore = getAgenda();
 
-  await phone.sync();
+  await phone.syncProfiles();
 
   expect(getAgenda()).toBe(agendaBefore);
 });
@@ -103,7 +103,7 @@ it('drops last year’s journal events from the agenda and keeps own events', as
 
   setClock('2027-09-01 10:00');
   phone.journals.librus.getStudent('zofia').startNextSchoolYear();
-  await phone.sync();
+  await phone.syncProfiles();
 
   expect(getAgenda().filter(({ date }) => date < '2027-08-01')).toMatchObject([{ id }]);
 });

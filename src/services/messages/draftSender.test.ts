@@ -79,7 +79,7 @@ describe.each(MAILBOX_SYSTEMS)('sending through $name', (system) => {
     expect(await messages.sendDraft(address)).toEqual({ status: 'failed', failure: 'offline' });
 
     phone.device.connectivity.setIsOnline(true);
-    await phone.sync();
+    await phone.syncProfiles();
     expect(getDraft()).toMatchObject({ content, unconfirmedAttempt: null });
     expect(student.getSentMessages()).toEqual([]);
   });

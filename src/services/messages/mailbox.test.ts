@@ -25,8 +25,8 @@ installSchoolDayClock();
 describe.each(MAILBOX_SYSTEMS)('the $name mailbox', (system) => {
   it('marks nothing as read during three syncs and a search', async () => {
     const { phone, profileId } = await createMailboxPhone(system);
-    await phone.sync();
-    await phone.sync();
+    await phone.syncProfiles();
+    await phone.syncProfiles();
     const entries = selectSearchEntries(phone.store.getState(), profileId, 'inbox');
 
     expect(searchMessages(entries, ['choru'])).toMatchObject([{ message: { isRead: false } }]);
@@ -45,7 +45,7 @@ describe.each(MAILBOX_SYSTEMS)('the $name mailbox', (system) => {
   it('opens a stored, read message without a request after a sync and a restart', async () => {
     const { phone, profileId, messageId } = await createMailboxPhone(system);
     await phone.services.messages.openMessage(profileId, messageId);
-    await phone.sync();
+    await phone.syncProfiles();
     const restartedPhone = await phone.restart();
     phone.journals.network.requests.length = 0;
 
@@ -69,7 +69,7 @@ describe.each(MAILBOX_SYSTEMS)('the $name mailbox', (system) => {
     phone.store.subscribe(() =>
       readStates.push(selectMessage(phone.store.getState(), profileId, messageId).isRead),
     );
-    await phone.sync();
+    await phone.syncProfiles();
 
     expect(system.getOpenCount(phone.journals)).toBe(1);
     expect(readStates.indexOf(true)).toBe(readStates.lastIndexOf(false) + 1);

@@ -19,7 +19,7 @@ const getAccountTitles = (phone) =>
 async function syncOfflineAfter(phone, dayCount) {
   phone.device.connectivity.setIsOnline(false);
   advanceClock(dayCount * millisecondsInDay);
-  await phone.sync();
+  await phone.syncProfiles();
 }
 
 installSchoolDayClock();
@@ -28,8 +28,8 @@ describe('an account that needs a login', () => {
   it('notifies once for both of its children, over ten syncs and a restart', async () => {
     const { phone, zofia, profileIds } = await createSyncedPhone({ login: LIBRUS_LOGINS.konto });
     zofia.revokeAccess();
-    for (let syncCount = 0; syncCount < 10; syncCount += 1) await phone.sync();
-    await (await phone.restart()).sync();
+    for (let syncCount = 0; syncCount < 10; syncCount += 1) await phone.syncProfiles();
+    await (await phone.restart()).syncProfiles();
     expect(phone.device.notifications.scheduled).toMatchObject([
       {
         title: 'Zofia, Jan · Sign in again',
@@ -41,18 +41,18 @@ describe('an account that needs a login', () => {
   it('notifies again when a later login is refused', async () => {
     const { phone, zofia, profileIds } = await createSyncedPhone();
     zofia.revokeAccess();
-    await phone.sync();
+    await phone.syncProfiles();
     const { parent } = LIBRUS_LOGINS;
     await phone.signIn({ ...parent, values: { ...parent.values, password: CHANGED_PASSWORD } });
     phone.store.dispatch(loginRefused(phone.getProfile(profileIds[0]).accountId));
-    await phone.sync();
+    await phone.syncProfiles();
     expect(getNotificationTitles(phone)).toEqual(Array(2).fill('Zofia · Sign in again'));
   });
 
   it('is not also reported as not synced', async () => {
     const { phone, zofia } = await createSyncedPhone();
     zofia.revokeAccess();
-    await phone.sync();
+    await phone.syncProfiles();
     await syncOfflineAfter(phone, 4);
     expect(getAccountTitles(phone)).toEqual(['Zofia · Sign in again']);
   });
@@ -76,7 +76,7 @@ describe('a profile that does not sync', () => {
     const { phone } = await createSyncedPhone();
     await syncOfflineAfter(phone, 3);
     phone.device.connectivity.setIsOnline(true);
-    await phone.sync();
+    await phone.syncProfiles();
     await syncOfflineAfter(phone, 3);
     expect(getAccountTitles(phone)).toEqual([STALE_TITLE, STALE_TITLE]);
   });
@@ -100,7 +100,7 @@ describe('a profile that does not sync', () => {
   it('is not reported during the sync that ends the gap', async () => {
     const { phone } = await createSyncedPhone();
     advanceClock(4 * millisecondsInDay);
-    await Promise.all([phone.sync(), phone.services.notifications.deliverPending()]);
+    await Promise.all([phone.syncProfiles(), phone.services.notifications.deliverPending()]);
     expect(getAccountTitles(phone)).toEqual([]);
   });
 });

@@ -33,16 +33,16 @@ installSchoolDayClock();
 describe.each(JOURNAL_SYSTEMS)('$name', ({ login, getStudent }) => {
   it('notifies nothing for the first sync, or for a sync without changes', async () => {
     const { phone } = await createSyncedPhone({ login });
-    await phone.sync();
+    await phone.syncProfiles();
     expect(getNotificationTitles(phone)).toEqual([]);
   });
 
   it('notifies a change of each kind once', async () => {
     const { phone } = await createSyncedPhone({ login });
     Object.values(CHANGES).forEach((applyChange) => applyChange(getStudent(phone.journals)));
-    await phone.sync();
-    await phone.sync();
-    await (await phone.restart()).sync();
+    await phone.syncProfiles();
+    await phone.syncProfiles();
+    await (await phone.restart()).syncProfiles();
     expect(getTypes(phone)).toEqual([...KINDS].sort());
   });
 
@@ -51,7 +51,7 @@ describe.each(JOURNAL_SYSTEMS)('$name', ({ login, getStudent }) => {
     changeSettings(phone, { luckyPopup: false });
     setClock('2027-09-01 10:00');
     getStudent(phone.journals).startNextSchoolYear();
-    await phone.sync();
+    await phone.syncProfiles();
     expect(getNotificationTitles(phone)).toEqual([]);
   });
 });
@@ -59,7 +59,7 @@ describe.each(JOURNAL_SYSTEMS)('$name', ({ login, getStudent }) => {
 it('names the child of an inactive profile and links to the grade', async () => {
   const { phone, profileIds } = await createSyncedPhone({ login: LIBRUS_LOGINS.konto });
   phone.journals.librus.getStudent('jan').addGrade(GRADE);
-  await phone.sync();
+  await phone.syncProfiles();
 
   const [notification] = phone.device.notifications.scheduled;
   const link = parseDeepLink(notification.deepLinkUrl);
@@ -73,9 +73,9 @@ it('names the child of an inactive profile and links to the grade', async () => 
 it('notifies a grade that changed from 2 to 6 once, in place of the earlier notification', async () => {
   const { phone, zofia } = await createSyncedPhone();
   const gradeId = zofia.addGrade({ ...GRADE, value: '2' });
-  await phone.sync();
+  await phone.syncProfiles();
   zofia.changeGrade(gradeId, '6');
-  await phone.sync();
+  await phone.syncProfiles();
 
   const [first, ...others] = phone.device.notifications.scheduled;
   expect(others).toMatchObject([
@@ -88,8 +88,8 @@ it('notifies only the last value of a grade that changed twice before a delivery
   const gradeId = zofia.addGrade({ ...GRADE, value: '2' });
   await phone.services.journalSync.syncProfile(profileIds[0], false);
   zofia.changeGrade(gradeId, '6');
-  await phone.sync();
-  await phone.sync();
+  await phone.syncProfiles();
+  await phone.syncProfiles();
   expect(phone.device.notifications.scheduled).toMatchObject([{ body: 'Matematyka: 6' }]);
 });
 
@@ -98,9 +98,9 @@ it.each(KINDS)('never notifies a %s that arrived while its switch was off', asyn
   const { notifyTypes } = phone.store.getState().settings;
   changeSettings(phone, { notifyTypes: { ...notifyTypes, [kind]: false } });
   Object.values(CHANGES).forEach((applyChange) => applyChange(zofia));
-  await phone.sync();
+  await phone.syncProfiles();
   changeSettings(phone, { notifyTypes });
-  await phone.sync();
+  await phone.syncProfiles();
   expect(getTypes(phone)).toEqual(KINDS.filter((otherKind) => otherKind !== kind).sort());
 });
 
@@ -116,15 +116,15 @@ it('does not notify a change that the user has already seen', async () => {
 it('notifies three grades separately', async () => {
   const { phone, zofia } = await createSyncedPhone();
   range(3).forEach(() => zofia.addGrade(GRADE));
-  await phone.sync();
+  await phone.syncProfiles();
   expect(getNotificationTitles(phone)).toEqual(Array(3).fill('Zofia · New grade'));
 });
 
 it('joins four grades in one summary that opens Grades', async () => {
   const { phone, zofia, profileIds } = await createSyncedPhone();
   range(4).forEach(() => zofia.addGrade(GRADE));
-  await phone.sync();
-  await phone.sync();
+  await phone.syncProfiles();
+  await phone.syncProfiles();
   expect(phone.device.notifications.scheduled).toMatchObject([
     {
       title: 'Zofia · 4 grade updates',
@@ -141,7 +141,7 @@ it('counts the changes of each child apart', async () => {
   });
   range(5).forEach(() => zofia.addGrade(GRADE));
   phone.journals.librus.getStudent('jan').addGrade(GRADE);
-  await phone.sync();
+  await phone.syncProfiles();
   expect(getNotificationTitles(phone).sort()).toEqual([
     'Jan · Nowa ocena',
     'Zofia · 5 zmian w ocenach',
@@ -152,7 +152,7 @@ it('notifies a grade once for the parent and student profiles of one child', asy
   const { phone, zofia } = await createSyncedPhone();
   await phone.signIn(LIBRUS_LOGINS.student);
   zofia.addGrade(GRADE);
-  await phone.sync();
+  await phone.syncProfiles();
   expect(getNotificationTitles(phone)).toEqual(['Zofia · New grade']);
 });
 
@@ -171,8 +171,8 @@ it('notifies twins once of a quiz that a classmate shared', async () => {
     topic: 'Tkanki',
     notes: null,
   });
-  await phone.sync();
-  await phone.sync();
+  await phone.syncProfiles();
+  await phone.syncProfiles();
   expect(phone.device.notifications.scheduled).toMatchObject([
     { title: 'Ada, Ewa · New quiz', body: 'Biologia: Tkanki · Thu, 14 January' },
   ]);

@@ -15,7 +15,7 @@ const getLinkCount = () => selectLinkedBrowserCount(phone.store.getState());
 
 async function syncNewGrade() {
   zofia.addGrade({ subject: 'Matematyka', value: '5' });
-  await phone.sync();
+  await phone.syncProfiles();
   await phone.services.computerLinks.waitForRelays();
 }
 
@@ -60,7 +60,7 @@ describe('with a linked browser', () => {
   it('relays a notification once, also after a restart', async () => {
     phone = await phone.restart();
     await syncNewGrade();
-    await phone.sync();
+    await phone.syncProfiles();
     expect(browser.notifications).toEqual([RELAYED_GRADE]);
   });
 
@@ -87,7 +87,7 @@ describe('with a linked browser', () => {
   it('ends the sync without waiting for the relay', async () => {
     const relay = jest.spyOn(cloud, 'relayNotifications').mockReturnValue(new Promise(() => null));
     zofia.addGrade({ subject: 'Matematyka', value: '5' });
-    await phone.sync();
+    await phone.syncProfiles();
     expect(relay).toHaveBeenCalledWith([RELAYED_GRADE]);
   });
 
@@ -101,7 +101,7 @@ describe('with a linked browser', () => {
 
   it('forgets an ended temporary link at the next sync', async () => {
     browser.unlink();
-    await phone.sync();
+    await phone.syncProfiles();
     await phone.services.computerLinks.waitForRelays();
     expect(getLinkCount()).toBe(0);
   });

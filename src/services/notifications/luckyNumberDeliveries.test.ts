@@ -15,7 +15,7 @@ async function syncMondayNumber({ phone, zofia, profileIds }, date, number?) {
   const { registerNumber } = phone.getProfile(profileIds[0]);
   setClock(`${date} 18:00`);
   zofia.setLuckyNumber({ date: MONDAY, number: number ?? registerNumber });
-  await phone.sync();
+  await phone.syncProfiles();
 }
 
 installSchoolDayClock();
@@ -23,7 +23,7 @@ installSchoolDayClock();
 it('shows the day’s number once', async () => {
   const setup = await createSyncedPhone();
   await syncMondayNumber(setup, MONDAY, OTHER_NUMBER);
-  await (await setup.phone.restart()).sync();
+  await (await setup.phone.restart()).syncProfiles();
   expect(getPopups(setup.phone)).toMatchObject([
     { title: 'Today’s lucky number: 33', body: expect.stringMatching(/^Zofia · /) },
   ]);

@@ -33,11 +33,11 @@ it('notifies a change only after it is stored', async () => {
   const { phone, zofia } = await createSyncedPhone();
   zofia.addGrade(GRADE);
   phone.device.keyValueStorage.failWritesAfter(0);
-  await phone.sync();
+  await phone.syncProfiles();
   expect(getNotificationTitles(phone)).toEqual([]);
 
   phone.device.keyValueStorage.restoreWrites();
-  await phone.sync();
+  await phone.syncProfiles();
   expect(getNotificationTitles(phone)).toEqual([GRADE_TITLE]);
 });
 
@@ -57,7 +57,7 @@ it('retries a notification that the system refused, also after a restart', async
   phone.device.notifications.shouldFailScheduling = true;
   await phone.services.notifications.deliverPending();
   phone.device.notifications.shouldFailScheduling = false;
-  await (await phone.restart()).sync();
+  await (await phone.restart()).syncProfiles();
   expect(getNotificationTitles(phone)).toEqual([GRADE_TITLE]);
 });
 
@@ -69,7 +69,7 @@ async function syncUntilStopped(phone, writeCount) {
   const isStopped = () => multiSet.mock.calls.length + multiRemove.mock.calls.length > writeCount;
   storage.stopWritesAfter(writeCount);
   let isFinished = false;
-  void phone.sync().then(() => (isFinished = true));
+  void phone.syncProfiles().then(() => (isFinished = true));
   while (!isFinished && !isStopped()) await delay(1);
   return isStopped();
 }
@@ -82,7 +82,7 @@ it('notifies each item exactly once when the process stops at any write', async 
     zofia.addNote({ text: 'Pomoc w bibliotece', isPositive: true });
     isStopped = await syncUntilStopped(phone, writeCount);
 
-    await (await phone.restart()).sync();
+    await (await phone.restart()).syncProfiles();
 
     expect({ writeCount, titles: getNotificationTitles(phone).sort() }).toEqual({
       writeCount,
@@ -95,9 +95,9 @@ it('notifies each item exactly once when the process stops at any write', async 
 it('keeps no backlog from the time without the permission', async () => {
   const phone = await createPhoneWithPendingGrade();
   phone.device.notifications.permission = 'denied';
-  await phone.sync();
+  await phone.syncProfiles();
   phone.device.notifications.permission = 'granted';
-  await phone.sync();
+  await phone.syncProfiles();
   expect(getNotificationTitles(phone)).toEqual([]);
 });
 

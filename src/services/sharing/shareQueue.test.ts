@@ -71,7 +71,7 @@ it('publishes one copy when the first response was lost', async () => {
   await author.saveQuiz();
   author.cloud.setResponseLost(false);
 
-  await author.phone.sync();
+  await author.phone.syncProfiles();
 
   expect(getPublished()).toHaveLength(1);
   expect(author.getEvents()).toMatchObject([{ shareStatus: 'published' }]);
@@ -130,7 +130,7 @@ it('keeps the queue while sign-in is refused, and sends it afterwards', async ()
   expect(selectIsSignInRefused(author.phone.store.getState())).toBe(true);
 
   author.cloud.setSignInRefused(false);
-  await author.phone.sync();
+  await author.phone.syncProfiles();
 
   expect(selectIsSignInRefused(author.phone.store.getState())).toBe(false);
   expect(getPublished()).toHaveLength(1);
@@ -187,7 +187,7 @@ it('reports the count of deleted shares and republishes nothing', async () => {
   expect(await author.sharing.deleteMySharedData()).toBe(2);
 
   const restarted = await author.restart();
-  await restarted.phone.sync();
+  await restarted.phone.syncProfiles();
   expect(getPublished()).toEqual([]);
   expect(restarted.getEvents().map(({ shareStatus }) => shareStatus)).toEqual(
     Array(3).fill('private'),

@@ -18,8 +18,8 @@ describe('a sync', () => {
     const { author, reader } = await createClassmates();
     const id = await author.saveQuiz();
 
-    await reader.phone.sync();
-    await reader.phone.sync();
+    await reader.phone.syncProfiles();
+    await reader.phone.syncProfiles();
 
     expect(reader.getEvents()).toMatchObject([{ id, source: 'shared', authorName: 'Zofia K.' }]);
     expect(reader.getChanges()).toMatchObject([{ recordId: id }]);
@@ -40,7 +40,7 @@ describe('a sync', () => {
     const restarted = await reader.restart();
     await author.saveQuiz();
 
-    await restarted.phone.sync();
+    await restarted.phone.syncProfiles();
 
     expect(restarted.getChanges()).toHaveLength(1);
   });
@@ -55,7 +55,7 @@ describe('a sync', () => {
     const restarted = await reader.restart();
     expect(restarted.getEvents()).toEqual([]);
 
-    await restarted.phone.sync();
+    await restarted.phone.syncProfiles();
 
     expect(restarted.getEvents()).toHaveLength(1);
     expect(restarted.getChanges()).toEqual([]);
@@ -65,7 +65,7 @@ describe('a sync', () => {
     const { author } = await createClassmates();
     await author.saveQuiz();
 
-    await author.phone.sync();
+    await author.phone.syncProfiles();
 
     expect(author.getEvents()).toMatchObject([{ source: 'own', shareStatus: 'published' }]);
     expect(author.getChanges()).toEqual([]);
@@ -74,7 +74,7 @@ describe('a sync', () => {
   it('does not show the author a cached copy of their deleted event', async () => {
     const { author } = await createClassmates();
     const id = await author.saveQuiz();
-    await author.phone.sync();
+    await author.phone.syncProfiles();
 
     await author.events.deleteEvent(id);
     expect(author.getEvents()).toEqual([]);
@@ -85,10 +85,10 @@ describe('a sync', () => {
   it('removes an event that its author unshared', async () => {
     const { author, reader } = await createClassmates();
     const id = await author.saveQuiz();
-    await reader.phone.sync();
+    await reader.phone.syncProfiles();
 
     await author.saveQuiz({ id, isShared: false });
-    await reader.phone.sync();
+    await reader.phone.syncProfiles();
 
     expect(reader.getEvents()).toEqual([]);
   });
@@ -96,10 +96,10 @@ describe('a sync', () => {
   it('keeps the stored shares when the cloud is unreachable', async () => {
     const { author, reader } = await createClassmates();
     await author.saveQuiz();
-    await reader.phone.sync();
+    await reader.phone.syncProfiles();
     reader.cloud.setOnline(false);
 
-    await reader.phone.sync();
+    await reader.phone.syncProfiles();
 
     expect(reader.getEvents()).toHaveLength(1);
   });
@@ -122,7 +122,7 @@ describe('a sync', () => {
   it('hides the shares of an earlier class', async () => {
     const { author, reader } = await createClassmates();
     await author.saveQuiz();
-    await reader.phone.sync();
+    await reader.phone.syncProfiles();
 
     const fields = { classKey: 'b'.repeat(64) };
     reader.phone.store.dispatch(profileUpdated({ profileId: reader.profileId, fields }));
@@ -135,10 +135,10 @@ it('keeps no text of an unshared event among a classmate’s changes', async () 
   const { author, reader } = await createClassmates();
   const id = await author.saveQuiz();
   const otherId = await author.saveQuiz();
-  await reader.phone.sync();
+  await reader.phone.syncProfiles();
 
   await author.saveQuiz({ id, isShared: false });
-  await reader.phone.sync();
+  await reader.phone.syncProfiles();
 
   expect(reader.getChanges()).toMatchObject([{ recordId: otherId }]);
 });
@@ -147,11 +147,11 @@ describe('hiding', () => {
   it('keeps a hidden event hidden and silent after an edit, until it is restored', async () => {
     const { author, reader } = await createClassmates();
     const id = await author.saveQuiz();
-    await reader.phone.sync();
+    await reader.phone.syncProfiles();
     await reader.events.setEventHidden(reader.profileId, id, true);
 
     await author.saveQuiz({ id, topic: 'Edited' });
-    await reader.phone.sync();
+    await reader.phone.syncProfiles();
     expect(reader.getEvents()).toEqual([]);
     expect(reader.getChanges()).toEqual([]);
 
@@ -166,7 +166,7 @@ describe('hiding', () => {
     else await events.setAuthorHidden(profileId, { uid: author.cloud.uid, name: 'Zofia' }, true);
 
     await author.saveQuiz();
-    await reader.phone.sync();
+    await reader.phone.syncProfiles();
 
     expect(reader.getEvents()).toEqual([]);
     expect(reader.getChanges()).toEqual([]);
@@ -180,7 +180,7 @@ describe('the listener', () => {
 
     await author.saveQuiz();
     await waitUntil(() => expect(reader.phone.device.notifications.scheduled).toHaveLength(1));
-    await reader.phone.sync();
+    await reader.phone.syncProfiles();
 
     expect(reader.phone.device.notifications.scheduled).toHaveLength(1);
     stopListening();
@@ -196,7 +196,7 @@ describe('the listener', () => {
     suspendConnection();
 
     await author.saveQuiz();
-    await reader.phone.sync();
+    await reader.phone.syncProfiles();
 
     expect(reader.getEvents()).toHaveLength(2);
     stopListening();
@@ -211,7 +211,7 @@ describe('the listener', () => {
       return [];
     });
 
-    await reader.phone.sync();
+    await reader.phone.syncProfiles();
 
     expect(reader.getEvents()).toHaveLength(1);
     stopListening();
@@ -238,7 +238,7 @@ describe('the listener', () => {
     await reader.phone.services.accounts.activateProfile(otherProfileId);
 
     await author.saveQuiz();
-    await reader.phone.sync();
+    await reader.phone.syncProfiles();
 
     expect(subscribeToClass.mock.lastCall?.[0]).toBe(
       reader.phone.getProfile(otherProfileId).classKey,
@@ -261,7 +261,7 @@ describe('twins on one phone', () => {
     const { first, second, classmate } = await createTwins();
     await classmate.saveQuiz();
 
-    await first.phone.sync();
+    await first.phone.syncProfiles();
 
     expect([...first.getEvents(), ...second.getEvents()]).toHaveLength(2);
     expect(first.phone.device.notifications.scheduled).toHaveLength(1);
@@ -270,7 +270,7 @@ describe('twins on one phone', () => {
   it('have their own done and hidden flags', async () => {
     const { first, second, classmate } = await createTwins();
     const [doneId, hiddenId] = [await classmate.saveQuiz(), await classmate.saveQuiz()];
-    await first.phone.sync();
+    await first.phone.syncProfiles();
 
     await first.events.setEventsDone(first.profileId, [doneId], true);
     await first.events.setEventHidden(first.profileId, hiddenId, true);
@@ -283,7 +283,7 @@ describe('twins on one phone', () => {
     const { first, second } = await createTwins();
     await first.saveQuiz();
 
-    await first.phone.sync();
+    await first.phone.syncProfiles();
 
     expect(first.getEvents()).toMatchObject([{ source: 'own' }]);
     expect(second.getEvents()).toMatchObject([{ source: 'shared' }]);

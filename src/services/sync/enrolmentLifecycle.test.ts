@@ -24,7 +24,7 @@ describe.each(JOURNAL_SYSTEMS.filter(({ name }) => name !== 'LIBRUS Synergia'))(
       } = await createSyncedPhone({ login }));
       getStudent(phone.journals).endEnrolment();
       advanceClock(HOUR_MS);
-      await phone.sync();
+      await phone.syncProfiles();
     });
 
     it('is detected by the next sync, without a banner', () => {
@@ -68,11 +68,11 @@ describe('a "New" mark', () => {
     zofia.addGrade({ subject: 'Matematyka', value: '5' });
     zofia.addNote({ text: 'Pomoc w bibliotece', isPositive: true });
     zofia.addMessage({ subject: 'Podręczniki', html: 'Lista' });
-    await phone.sync();
+    await phone.syncProfiles();
 
     setClock('2027-09-01 09:00');
     zofia.startNextSchoolYear();
-    await phone.sync();
+    await phone.syncProfiles();
 
     expect(getUnseenKinds(phone, profileIds[0])).toEqual(['message']);
   });
@@ -81,12 +81,12 @@ describe('a "New" mark', () => {
     const { phone, profileIds, zofia } = await createSyncedPhone();
     zofia.cancelLesson({ date: '2027-01-14', slot: 3 });
     setClock('2027-01-14 07:00');
-    await phone.sync();
-    await phone.sync();
+    await phone.syncProfiles();
+    await phone.syncProfiles();
     expect(getUnseenKinds(phone, profileIds[0])).toEqual(['lesson']);
 
     setClock('2027-01-15 07:00');
-    await phone.sync();
+    await phone.syncProfiles();
 
     expect(getUnseenKinds(phone, profileIds[0])).toEqual([]);
   });
@@ -94,10 +94,10 @@ describe('a "New" mark', () => {
   it('of a moved lesson lasts until its new date', async () => {
     const { phone, profileIds, zofia } = await createSyncedPhone();
     zofia.moveLesson({ date: '2027-01-14', slot: 3 }, { date: '2027-01-19', slot: 8 });
-    await phone.sync();
+    await phone.syncProfiles();
 
     setClock('2027-01-15 07:00');
-    await phone.sync();
+    await phone.syncProfiles();
 
     expect(getUnseenKinds(phone, profileIds[0])).toEqual(['lesson']);
   });

@@ -58,7 +58,7 @@ describe('refreshAfterReconnection', () => {
 
   it('repeats a failed sync at once', async () => {
     dropConnections();
-    await phone.sync();
+    await phone.syncProfiles();
     phone.journals.network.faultRules.length = 0;
 
     expect(await checkSendsRequestsAfter(1, refresh.refreshAfterReconnection)).toBe(true);

@@ -66,7 +66,7 @@ it('leaves out a week that failed before the last sync', async () => {
   expect(getEntry(phone, profileId, 'lessons').outcome).toBe('failed');
 
   advanceClock(millisecondsInHour);
-  await phone.sync();
+  await phone.syncProfiles();
 
   expect(getEntry(phone, profileId, 'lessons').outcome).toBe('loaded');
 });

@@ -31,11 +31,11 @@ describe.each(JOURNAL_SYSTEMS)('on $name', ({ login, getStudent }) => {
         .flatMap(({ entries }) => entries)
         .filter(({ date, slot }) => date === entry.date && slot === entry.slot);
     setClock('2027-02-03 18:00');
-    await phone.sync();
+    await phone.syncProfiles();
     const percentage = select(selectAttendancePercentage);
 
     getStudent(phone.journals).setAttendance(entry, 'excused');
-    await phone.sync();
+    await phone.syncProfiles();
 
     expect(findEntry()).toMatchObject([{ id: entry.id, type: 'excused' }]);
     expect(select(selectAttendancePercentage)).toBe(percentage);
@@ -47,7 +47,7 @@ describe.each(JOURNAL_SYSTEMS)('on $name', ({ login, getStudent }) => {
 
     setClock('2027-09-01 07:00');
     getStudent(phone.journals).startNextSchoolYear();
-    await phone.sync();
+    await phone.syncProfiles();
 
     expect(select(selectAttendancePercentage)).toBeNull();
     expect(select(selectNotes)).toEqual([]);
@@ -71,7 +71,7 @@ it('returns the same lists after a sync without changes', async () => {
   const selectors = [selectAttendanceDays, selectNotes, selectAnnouncements];
   const lists = selectors.map((selector) => select(selector, 'year'));
 
-  await phone.sync();
+  await phone.syncProfiles();
 
   selectors.forEach((selector, index) => expect(select(selector, 'year')).toBe(lists[index]));
 });

@@ -36,7 +36,7 @@ describe('grade selectors', () => {
     setPreferences({ usesSchoolModifiers: true });
     const summary = select(selectGradeSummary, 'year');
     setClock('2027-01-14 12:00');
-    await phone.sync();
+    await phone.syncProfiles();
     expect(select(selectGradeSummary, 'year')).toBe(summary);
   });
 
@@ -44,7 +44,7 @@ describe('grade selectors', () => {
     const { phone, select } = await signIn();
     setClock('2027-09-02 10:22');
     phone.journals.librus.getStudent('zofia').startNextSchoolYear();
-    await phone.sync();
+    await phone.syncProfiles();
     expect(select(selectRecentGrades)).toEqual([]);
     expect(select(selectGradeSummary, 'year').overallAverage).toBeNull();
     expect(select(selectGradeStartYears)).toEqual([2027, 2026]);

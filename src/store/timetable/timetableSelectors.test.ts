@@ -19,7 +19,7 @@ it('keeps the identity of the week grid across a sync with no changes', async ()
   const { phone, profileId, getState } = await signIn();
   const grid = selectWeekGrid(getState(), profileId, '2027-01-11');
 
-  await phone.sync();
+  await phone.syncProfiles();
 
   expect(selectWeekGrid(getState(), profileId, '2027-01-11')).toBe(grid);
 });
@@ -44,7 +44,7 @@ it('defaults the grid to next Monday on a Saturday without lessons', async () =>
 it('defaults the grid to today on a Saturday with a lesson', async () => {
   const { phone, profileId, student, getState } = await signIn();
   student.moveLesson({ date: '2027-01-14', slot: 3 }, { date: '2027-01-16', slot: 0 });
-  await phone.sync();
+  await phone.syncProfiles();
 
   expect(selectDefaultGridDate(getState(), profileId, '2027-01-16')).toBe('2027-01-16');
 });
@@ -53,7 +53,7 @@ it('limits upcoming events to today and the next six days', async () => {
   const { phone, profileId, student, getState } = await signIn();
   const dates = ['2027-01-12', '2027-01-13', '2027-01-19', '2027-01-20'];
   for (const date of dates) student.addTest({ subject: 'Chemia', date, topic: 'Kwasy' });
-  await phone.sync();
+  await phone.syncProfiles();
 
   const events = selectUpcomingEvents(getState(), profileId, '2027-01-13');
 
