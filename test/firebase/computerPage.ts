@@ -1,4 +1,5 @@
 import type { Browser, BrowserContext, BrowserContextOptions, Page } from 'playwright-core';
+
 import { waitUntil } from '../support/waitUntil';
 
 export interface DesktopNotification {
