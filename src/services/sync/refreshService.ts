@@ -54,7 +54,7 @@ export function createRefreshService(
   }
 
   /** The active profile is first, so that its requests are first in each host's queue. */
-  function getProfileIds(isIncluded: (profile: Profile) => boolean): string[] {
+  function getOrderedProfileIds(isIncluded: (profile: Profile) => boolean): string[] {
     const activeProfileId = selectActiveProfileId(store.getState());
     const profiles = selectProfiles(store.getState()).filter(isIncluded);
     return sortBy(profiles, [({ id }) => Number(id !== activeProfileId)]).map(({ id }) => id);
@@ -75,8 +75,8 @@ export function createRefreshService(
 
   return {
     refreshProfiles,
-    refreshAllProfiles: () => refreshProfiles(getProfileIds(() => true)),
-    refreshDueProfiles: () => refreshProfiles(getProfileIds(isDue)),
-    refreshAfterReconnection: () => refreshProfiles(getProfileIds(isStaleOrFailed)),
+    refreshAllProfiles: () => refreshProfiles(getOrderedProfileIds(() => true)),
+    refreshDueProfiles: () => refreshProfiles(getOrderedProfileIds(isDue)),
+    refreshAfterReconnection: () => refreshProfiles(getOrderedProfileIds(isStaleOrFailed)),
   };
 }

@@ -9,7 +9,7 @@ import { STORAGE_FORMAT_VERSION } from './storageFormat';
 
 const KEY_PREFIX = 'slice:';
 
-export interface SliceStorage {
+interface SliceStorage {
   persistSlice: PersistSlice;
   /** Writes the values that are pending or failed earlier; rejects when that fails. */
   writePendingValues(): Promise<void>;
