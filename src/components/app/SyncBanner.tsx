@@ -17,7 +17,7 @@ export function SyncBanner({ className }: { className?: string }) {
   const { persistence } = useServices();
   const { formatTimestamp } = useFormatters();
   const today = useToday();
-  const { id: profileId, lastSyncAt } = useProfile();
+  const { id: profileId, lastSyncAt, lastFailureKind } = useProfile();
   const problem = useAppSelector((state) => selectSyncProblem(state, profileId));
   const hasWriteFailure = useAppSelector((state) => state.status.hasWriteFailure);
   const reloginAction = useReloginAction(profileId);
@@ -37,7 +37,11 @@ export function SyncBanner({ className }: { className?: string }) {
     );
   }
 
-  const sentences: string[] = [t(`sync.banners.${problem}`)];
+  const sentences: string[] = [
+    problem === 'offline' || problem === 'error'
+      ? t(`sync.banners.${problem}`)
+      : t(`sync.failures.${lastFailureKind ?? problem}`),
+  ];
   if (lastSyncAt !== null) {
     const key = toSchoolDate(lastSyncAt) === today ? 'lastSyncedToday' : 'lastSynced';
     sentences.push(t(`sync.banners.${key}`, { time: formatTimestamp(lastSyncAt, today) }));

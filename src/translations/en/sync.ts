@@ -5,8 +5,6 @@ export const sync = {
   linkFailed: 'Couldn’t open the link.',
   banners: {
     offline: 'You’re offline.',
-    unreachable: 'The e-journal isn’t responding.',
-    maintenance: 'The e-journal is down for maintenance.',
     error: 'Syncing keeps failing.',
     needsRelogin: 'Your login has expired, so nothing new arrives.',
     lastSyncedToday: 'Last synced at {{time}}.',

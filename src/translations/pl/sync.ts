@@ -8,8 +8,6 @@ export const sync: PolishTranslation<typeof english> = {
   linkFailed: 'Nie udało się otworzyć linku.',
   banners: {
     offline: 'Brak internetu.',
-    unreachable: 'E-dziennik nie odpowiada.',
-    maintenance: 'W e-dzienniku trwa przerwa techniczna.',
     error: 'Synchronizacja wciąż się nie udaje.',
     needsRelogin: 'Sesja wygasła, więc dane się nie odświeżają.',
     lastSyncedToday: 'Dane z godz. {{time}}.',
