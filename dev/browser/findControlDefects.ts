@@ -21,9 +21,11 @@ export async function findControlDefects(page: Page): Promise<string[]> {
         const { parentElement } = element;
         const isFramed = element.tagName === 'INPUT' && parentElement?.hasAttribute('tabindex');
         const target = isFramed && parentElement ? parentElement : element;
+        // The dropdown library accepts no role for an item, so the item's text carries it.
+        const isDropdownItem = element.querySelector(':scope > * > span[role=radio]') !== null;
         return {
           name: element.ariaLabel ?? element.innerText,
-          hasRole: element.role !== null || element.tagName !== 'DIV',
+          hasRole: element.role !== null || element.tagName !== 'DIV' || isDropdownItem,
           width: target.offsetWidth,
           height: target.offsetHeight,
         };

@@ -149,6 +149,14 @@ export const scenarios: Scenario[] = [
   },
   {
     ...editor,
+    state: 'subjects',
+    async steps(context) {
+      await openEditor(context);
+      await pressButton(context, `${context.t('agenda.editor.subject')},`);
+    },
+  },
+  {
+    ...editor,
     state: 'invalid',
     prepare: ({ cloud }) => cloud.setSignInRefused(true),
     async steps(context) {

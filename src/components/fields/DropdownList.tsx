@@ -7,7 +7,8 @@ import { Text } from '../text/Text';
 
 const styles = StyleSheet.create({
   trigger: { display: 'none' },
-  list: { borderWidth: 0, marginTop: 0, maxHeight: 300 },
+  // The height cuts an item in half, which shows that the list scrolls.
+  list: { borderWidth: 0, marginTop: 0, maxHeight: 276 },
   item: { minHeight: 48, justifyContent: 'center', paddingHorizontal: 16 },
 });
 

@@ -18,6 +18,7 @@ export function Select<Value extends OptionValue>({
   ...fieldProps
 }: SelectProps<Value>) {
   const [isExpanded, setIsExpanded] = useState(false);
+  const selectedOption = options.find((option) => option.value === value);
 
   function selectValue(selectedValue: Value) {
     setIsExpanded(false);
@@ -28,7 +29,7 @@ export function Select<Value extends OptionValue>({
     <View>
       <PickerField
         {...fieldProps}
-        value={options.find((option) => option.value === value)?.label ?? null}
+        value={value === null ? null : (selectedOption?.label ?? null)}
         icon={isExpanded ? 'expand-less' : 'expand-more'}
         isExpanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}

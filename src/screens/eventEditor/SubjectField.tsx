@@ -46,6 +46,7 @@ export function SubjectField({ form }: { form: EventForm }) {
         label={t('agenda.editor.subject')}
         options={[{ value: null, label: t('common.none') }, ...options]}
         value={subject}
+        placeholder={t('common.none')}
         onChange={selectSubject}
       />
       {nextLesson && (nextLesson.date !== date || nextLesson.slot !== slot) && (
