@@ -9,6 +9,7 @@ import { PickerField } from './PickerField';
 
 interface SelectProps<Value extends OptionValue> extends ChoiceProps<Value>, FieldMessageProps {
   label: string;
+  placeholder?: string;
 }
 
 export function Select<Value extends OptionValue>({
