@@ -37,8 +37,9 @@ export function createStudentDirectory(
     const today = getToday();
     const lists = await Promise.all(tenantUrls.map((url) => fetchTenantPupils(url, today)));
     const students = lists.flatMap((list) => list.students);
-    if (students.length === 0)
+    if (students.length === 0) {
       assertPupilsReadable(lists.flatMap((list) => list.unreadableRecords));
+    }
     return { rows: lists.flatMap((list) => list.rows), students };
   }
 
