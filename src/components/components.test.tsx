@@ -86,7 +86,7 @@ describe('choices', () => {
 
   it('reports the option that is pressed in a Select once, and collapses', async () => {
     await renderComponent(
-      <Select label="Slot" options={OPTIONS} value={null} onChange={handler} />,
+      <Select label="Slot" placeholder="None" options={OPTIONS} value={null} onChange={handler} />,
     );
     pressByRole('button', 'Slot, None');
     fireEvent.press(screen.getByText('Lesson 0'));
