@@ -63,6 +63,8 @@ function createPhoneProject(platform) {
 // A `.test.ts` file runs in Node; a `.test.tsx` file renders under each phone preset.
 module.exports = {
   testTimeout: 120_000,
+  // A worker's heap grows with each whole-app file, so a large one is restarted.
+  workerIdleMemoryLimit: '1500MB',
   projects: [
     {
       ...createNodeProject('logic', ['<rootDir>/{src,dev,test}/**/*.test.ts']),

@@ -3,7 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { LIBRUS_LOGINS } from '../../dev/journals/librus/testLogins';
 import { VULCAN_LOGINS } from '../../dev/journals/vulcan/testLogins';
 import { PICKER_INPUT_TEST_ID } from '../fakes/fakeComponents';
-import { installSchoolDayClock } from '../support/clock';
+import { advanceClock, installSchoolDayClock } from '../support/clock';
 import {
   openLink,
   openTab,
@@ -102,6 +102,8 @@ it('offers the next lesson of the chosen subject', async () => {
   await typeText('Topic', 'Komórka');
   await pressControl(/^Subject,/);
   await pressControl(/Biologia/, 'radio');
+  // The dropdown library animates by `Date`, so it would never finish on the stopped clock.
+  await performAction(() => advanceClock(1000));
 
   await pressControl('Use');
   await saveAndWaitForAgenda();
