@@ -2,13 +2,8 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { chromium, type Browser } from 'playwright-core';
 
-// The headless shell is first because it opens a page without the browser's own interface.
-const EXECUTABLE_NAMES = [
-  'chromium-headless-shell',
-  'chromium',
-  'chromium-browser',
-  'google-chrome',
-];
+// Not `chromium-headless-shell`, which shows no desktop notifications.
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 function findChromiumPath(): string {
   const directories = (process.env.PATH ?? '').split(path.delimiter);
